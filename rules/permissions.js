@@ -1,0 +1,22 @@
+import { forbidden } from "./problems.js";
+
+export const roleLabels = { attorney: "Attorney", staff: "Staff", admin: "Admin" };
+
+const attorney = { who: "an attorney", holds: (user) => user.isAttorney };
+const admin = { who: "a firm admin", holds: (user) => user.role === "admin" };
+
+/** Whatever is not listed here is open to every member of the firm. */
+const permissions = {
+  markFiled: { ...attorney, what: "mark a case as filed" },
+  undoFiled: { ...attorney, what: "take back a filed status" },
+  closeCase: { ...attorney, what: "close a case" },
+  reopenCase: { ...attorney, what: "reopen a case" },
+  manageMembers: { ...admin, what: "manage members" },
+};
+
+export const may = (user, action) => permissions[action].holds(user);
+
+export function demand(user, action) {
+  const { who, what } = permissions[action];
+  if (!may(user, action)) throw forbidden(`Only ${who} can ${what}.`);
+}

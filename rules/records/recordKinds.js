@@ -1,0 +1,7 @@
+import { caseKind } from "../cases/caseKind.js";
+import { noteKind } from "../notes/noteKind.js";
+
+export const recordKinds = {
+  case: caseKind,
+  note: noteKind,
+};

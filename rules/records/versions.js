@@ -1,0 +1,18 @@
+import { UUID } from "../fields/valueKinds.js";
+import { changedElsewhere, invalid } from "../problems.js";
+
+/** Refuses a save that was not made on the record's current version. */
+export function checkVersion(kind, current, version) {
+  if (!Number.isSafeInteger(version) || version < 0) {
+    throw invalid({ version: "Send the version of the record that you are changing, as a whole number." });
+  }
+  if (version !== current.version) throw changedElsewhere(kind.noun, current);
+}
+
+export function checkNewId(id) {
+  if (typeof id !== "string" || !UUID.test(id)) throw invalid({ id: "An id must be a UUID." });
+  return id.toLowerCase();
+}
+
+export const idTaken = (kind) =>
+  invalid({ id: `A ${kind.noun} with this id exists already, or was deleted.` }, "id_taken");

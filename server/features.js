@@ -1,0 +1,23 @@
+import { accountRoutes } from "./accounts/accountRoutes.js";
+import { caseRoutes } from "./cases/caseRoutes.js";
+import { firmRoutes } from "./firms/firmRoutes.js";
+import { historyFeature } from "./history/historyFeature.js";
+import { healthRoute } from "./http/healthRoute.js";
+import { tidyJob } from "./jobs/tidyJob.js";
+import { mailJob } from "./mail/mailJob.js";
+import { noteFeature } from "./notes/noteFeature.js";
+
+/**
+ * What each feature adds to the server, all of it optional:
+ * - `routes` (http/apiRouter.js) and `jobs` (jobs/jobQueue.js).
+ * - `dashboard(db, actor, caseRecord)`: its part of the one answer that opens a case.
+ * - `afterCaseSaved(request, { before, after })`: runs in the transaction that creates or saves a case, and
+ *   returns the case if it changed it.
+ * - `beforeCaseDeleted(request, caseRecord)`: runs in the transaction that deletes one, and may refuse.
+ */
+export const features = [
+  { routes: caseRoutes },
+  noteFeature,
+  historyFeature,
+  { routes: [healthRoute, ...accountRoutes, ...firmRoutes], jobs: [mailJob, tidyJob] },
+];

@@ -1,0 +1,61 @@
+import express from "express";
+import { demand } from "../../rules/permissions.js";
+import { Problem, unreadable } from "../../rules/problems.js";
+import { firmMember } from "../accounts/access.js";
+import { idempotentWrite } from "./idempotentWrite.js";
+import { readJsonBody } from "./jsonBody.js";
+import { sendAnswer, sendProblem } from "./replies.js";
+
+/*
+ * A route is data: `{ method, path, handle(request) }`, and optionally
+ * - `access(req, services)`: who is calling; by default a member of a firm.
+ * - `permission`: what that member must be allowed (rules/permissions.js).
+ * - `status`: of a success; by default 200.
+ * - `readBody(req, res, services)`: by default JSON.
+ * - `send(result, req, res)`: for a GET whose answer is not JSON.
+ *
+ * `request` is the services plus `{ req, actor, params, body }`. A known caller's write runs as an
+ * idempotentWrite, with `db` its transaction. Such a route may also have
+ * - `prepare(request)`: slow work, done before the transaction and passed on as `prepared`.
+ * - `caseIdOf(result)`: the case whose deletion takes the stored answer; by default `result.caseId`.
+ * - `storedAnswer(result)`: what a repeat gets, for an answer that holds a token.
+ */
+async function serve(route, services, req, res) {
+  const { access = firmMember, readBody = readJsonBody, status = 200 } = route;
+  const actor = await access(req, services);
+  if (route.permission) demand(actor, route.permission);
+
+  const isWrite = route.method !== "get";
+  const body = isWrite ? await readBody(req, res, services) : undefined;
+  const request = { ...services, req, actor, params: req.params, body };
+  if (isWrite && actor) return sendAnswer(req, res, status, await idempotentWrite(route, request));
+
+  const result = await route.handle(request);
+  return route.send ? route.send(result, req, res) : sendAnswer(req, res, status, JSON.stringify(result));
+}
+
+export function apiRouter(routes, services) {
+  const { log } = services;
+  const router = express.Router();
+  // The route's pattern is logged and never its address, which can hold a search term.
+  const describe = (req) => ({ method: req.method, route: req.route?.path });
+
+  if (log.isLevelEnabled("debug")) {
+    router.use((req, res, next) => {
+      res.on("finish", () => log.debug({ ...describe(req), status: res.statusCode }, "request"));
+      next();
+    });
+  }
+  for (const route of routes)
+    router[route.method](route.path, (req, res) => serve(route, services, req, res));
+
+  router.use((req, res) =>
+    sendProblem(req, res, new Problem(404, "no_such_call", "The API has no such call.")),
+  );
+  router.use((thrown, req, res, _next) => {
+    const error = thrown instanceof URIError ? unreadable("The request's address cannot be read.") : thrown;
+    if (!(error instanceof Problem)) log.error({ ...describe(req), error }, "request failed");
+    return res.headersSent ? res.destroy() : sendProblem(req, res, error);
+  });
+  return router;
+}

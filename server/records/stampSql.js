@@ -1,0 +1,9 @@
+import sql from "sql-template-tag";
+
+// What the tables of all versioned records share.
+
+export const stampColumns = sql`
+  version, created_at as "createdAt", updated_at as "updatedAt", updated_by_name as "updatedByName"`;
+
+export const nextStamp = (actor) => sql`
+  version = version + 1, updated_at = next_instant(updated_at), updated_by_name = ${actor.displayName}`;

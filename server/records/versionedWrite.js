@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { listChanges } from "../../rules/patches.js";
+import { invalid, notFound } from "../../rules/problems.js";
+import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
+import { lockCase } from "../cases/caseSql.js";
+import { recordHistory } from "../history/historySql.js";
+
+/*
+ * The one routine for every write of a versioned record. It runs inside an idempotentWrite's transaction: lock,
+ * compare the version, validate the merged record, write it, record the history.
+ *
+ * A store is the SQL of one kind of record: `{ kind, find, lock, insert, update, remove }`, each called with
+ * `(db, actor, …, request)`. `insert` returns nothing when the id is taken. An optional
+ * `afterWrite(request, { before, after, caseRecord })` does what follows from a write, and may return a fresher
+ * copy of the record.
+ */
+
+async function lockLinkedCase({ db, actor }, caseId) {
+  const caseRecord = await lockCase(db, actor, caseId);
+  if (!caseRecord) throw invalid({ caseId: notFound("case").detail }, "case_gone");
+  return caseRecord;
+}
+
+/** Writes within a case take the case's lock first. They then cannot deadlock, and each sees the last one's effects. */
+async function lockRecord({ db, actor }, { kind, find, lock }, id) {
+  const caseId = kind.fields.caseId && (await find(db, actor, id))?.caseId;
+  const caseRecord = caseId ? await lockCase(db, actor, caseId) : undefined;
+  const before = await lock(db, actor, id);
+  if (!before) throw notFound(kind.noun);
+  return { before, caseRecord };
+}
+
+async function finishWrite(request, store, action, write) {
+  const { kind } = store;
+  const { before, after } = write;
+  const record = after ?? before;
+  const changes = listChanges(before ? kind.valuesOf(before) : {}, after ? kind.valuesOf(after) : {});
+  // A deleted case takes its history with it.
+  if (changes.length > 0 && (after || kind.fields.caseId)) {
+    const subject = {
+      kind: kind.name,
+      recordId: record.id,
+      caseId: kind.caseIdOf(record),
+      title: kind.titleOf(record),
+    };
+    await recordHistory(request.db, request.actor, { ...subject, action, changes });
+  }
+  return (await store.afterWrite?.(request, write)) ?? record;
+}
+
+export async function createRecord(request, store, input) {
+  const { db, actor } = request;
+  const { kind } = store;
+  kind.authorise?.(null, input, { actor });
+  const id = checkNewId(input.id ?? randomUUID());
+  const caseRecord =
+    kind.fields.caseId && input.caseId ? await lockLinkedCase(request, input.caseId) : undefined;
+  const values = kind.check(null, input, { actor, caseRecord });
+  const after = await store.insert(db, actor, { id, ...values, ...kind.derive(null, values) }, request);
+  if (!after) throw idTaken(kind);
+  return finishWrite(request, store, "create", { before: null, after, caseRecord });
+}
+
+/** Saves what `revise(current, caseRecord)` changes, as an action with a name of its own in the history. */
+export async function reviseRecord(request, store, id, action, revise) {
+  const { before, caseRecord: formerCase } = await lockRecord(request, store, id);
+  const revised = { ...before, ...revise(before, formerCase) };
+  const isMoved = revised.caseId && revised.caseId !== before.caseId;
+  const caseRecord = isMoved ? await lockLinkedCase(request, revised.caseId) : formerCase;
+  const after = await store.update(request.db, request.actor, revised, request);
+  return finishWrite(request, store, action, { before, after, caseRecord });
+}
+
+export function updateRecord(request, store, id, { version, ...patch }) {
+  const { kind } = store;
+  return reviseRecord(request, store, id, "update", (current, caseRecord) => {
+    const context = { actor: request.actor, caseRecord };
+    kind.authorise?.(current, patch, context);
+    checkVersion(kind, current, version);
+    const values = kind.check(current, patch, context);
+    return { ...values, ...kind.derive(current, values) };
+  });
+}
+
+export async function deleteRecord(request, store, id, version) {
+  const { kind } = store;
+  const { before, caseRecord } = await lockRecord(request, store, id);
+  if (version !== undefined) checkVersion(kind, before, version);
+  kind.checkDelete?.(before);
+  await store.remove(request.db, request.actor, before, request);
+  return finishWrite(request, store, "delete", { before, after: null, caseRecord });
+}

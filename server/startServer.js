@@ -1,0 +1,79 @@
+import { once } from "node:events";
+import fs from "node:fs";
+import { promisify } from "node:util";
+import express from "express";
+import { createSessionFinder } from "./accounts/sessions.js";
+import { createThrottles } from "./accounts/throttles.js";
+import { openDatabase } from "./db/database.js";
+import { migrate } from "./db/migrate.js";
+import { features } from "./features.js";
+import { apiRouter } from "./http/apiRouter.js";
+import { webApp } from "./http/webApp.js";
+import { createJobQueue } from "./jobs/jobQueue.js";
+import { createLog } from "./log.js";
+import { openSecrets } from "./secrets.js";
+import { StartError } from "./settings.js";
+
+const fromFeatures = (part) => features.flatMap((feature) => feature[part] ?? []);
+
+async function listen(services) {
+  const { settings } = services;
+  const app = express().disable("x-powered-by");
+  try {
+    app.set("trust proxy", settings.trustProxy);
+  } catch {
+    throw new StartError("TRUST_PROXY must be a number of proxies, or their addresses with commas between.");
+  }
+  app.use("/api", apiRouter(fromFeatures("routes"), services)).use(webApp(settings));
+
+  const server = app.listen(settings.port, settings.host);
+  await once(server, "listening").catch((error) => {
+    throw new StartError(`PORT ${settings.port} on HOST ${settings.host} cannot be used (${error.code}).`);
+  });
+  return server;
+}
+
+/** Opens the database, migrates it and serves. `stop()` lets running requests finish. */
+export async function startServer(settings) {
+  const log = createLog(settings.logLevel);
+  const closers = [];
+  async function stop() {
+    while (closers.length) await closers.pop()();
+  }
+
+  try {
+    fs.mkdirSync(settings.dataDir, { recursive: true });
+    fs.chmodSync(settings.dataDir, 0o700);
+  } catch (error) {
+    throw new StartError(`DATA_DIR ${settings.dataDir} cannot be used (${error.code}).`);
+  }
+
+  try {
+    const db = await openDatabase(settings, log);
+    closers.push(db.close);
+    await migrate(db, log);
+
+    const secrets = await openSecrets(db, settings);
+    const jobs = createJobQueue({ db, secrets, log });
+    const throttles = createThrottles({ db, secrets, settings });
+    const services = {
+      settings,
+      log,
+      db,
+      secrets,
+      jobs,
+      throttles,
+      features,
+      findSession: createSessionFinder(db),
+    };
+    closers.push(jobs.stop);
+    await jobs.start(fromFeatures("jobs"), services);
+
+    const server = await listen(services);
+    closers.push(promisify(server.close.bind(server)));
+    return { port: server.address().port, services, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

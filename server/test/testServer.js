@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import { apiClient } from "../../dev/apiClient.js";
+import { startMailCatcher } from "../../dev/mailCatcher.js";
+import { hashPassword } from "../accounts/passwords.js";
+import { startSession } from "../accounts/sessions.js";
+import { findUser, insertUser } from "../accounts/userSql.js";
+import { admitMember } from "../firms/firmSql.js";
+import { readSettings } from "../settings.js";
+import { startServer } from "../startServer.js";
+import { scratchStorage } from "./scratchStorage.js";
+
+const password = randomUUID();
+const passwordHash = await hashPassword(password);
+
+export const aCase = (changes) => ({
+  chapter: 7,
+  debtorName: "Dana Whitfield",
+  district: "ilnb",
+  ...changes,
+});
+
+export const newAddress = () => `${randomUUID()}@example.com`;
+
+/** The real server on a free port, with an empty database and a mail catcher. */
+export async function startTestServer(environment) {
+  const [storage, mail] = await Promise.all([scratchStorage(), startMailCatcher()]);
+  const defaults = { PORT: "0", SMTP_URL: mail.url, RATE_LIMIT: "0", LOG_LEVEL: "error" };
+  const settings = readSettings({ ...storage.environment, ...defaults, ...environment });
+  const { port, services, stop } = await startServer(settings);
+  const origin = `http://127.0.0.1:${port}`;
+  if (!environment?.PUBLIC_URL) settings.publicUrl = origin;
+  const { db } = services;
+
+  /** A signed-in client with its `user` and `password`, in no firm unless a membership is given. */
+  async function newUser(displayName, membership) {
+    const { id } = await insertUser(db, { email: newAddress(), displayName, passwordHash });
+    if (membership) await admitMember(db, membership.firmId, id, membership);
+    const { token, user } = await startSession(db, id);
+    return { ...apiClient(origin, token), user, password };
+  }
+
+  /** A firm with a signed-in client for each role. Its admin is not an attorney. */
+  async function newFirm() {
+    const admin = await newUser("Morgan Lee");
+    const firm = await admin.post("/firms", { name: "Reed & Bell Law" });
+    return {
+      firm,
+      admin: { ...admin, user: await findUser(db, admin.user.id) },
+      attorney: await newUser("Avery Reed", { firmId: firm.id, role: "attorney", isAttorney: true }),
+      staff: await newUser("Jordan Bell", { firmId: firm.id, role: "staff", isAttorney: false }),
+    };
+  }
+
+  return {
+    origin,
+    services,
+    mail,
+    visitor: apiClient(origin),
+    newUser,
+    newFirm,
+    async stop() {
+      await stop();
+      await Promise.all([mail.stop(), storage.remove()]);
+    },
+  };
+}

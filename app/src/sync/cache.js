@@ -1,0 +1,98 @@
+import { isMap } from "../../../rules/patches.js";
+import { recordKey, syncedKinds } from "./syncedKinds.js";
+
+const SUMMARY = "summary";
+
+const isNewer = (record, kept) =>
+  record.version > kept.version || (record.version === kept.version && record.updatedAt > kept.updatedAt);
+
+/**
+ * What the server last said, and nothing else: its records, and a summary of each read (see reader.js). Screens
+ * read it from memory; the shelf keeps it across restarts.
+ */
+export function createCache({ shelf, onChange }) {
+  const records = Object.fromEntries(Object.keys(syncedKinds).map((kind) => [kind, new Map()]));
+  const summaries = new Map();
+  // A count of changes, by which a slow reply can tell what has happened since it was asked for.
+  const changedAt = new Map();
+  let moment = 0;
+
+  function stamp(kind, id) {
+    changedAt.set(recordKey(kind, id), ++moment);
+    onChange(kind);
+  }
+
+  function drop(kind, id) {
+    const record = records[kind].get(id);
+    records[kind].delete(id);
+    stamp(kind, id);
+    return record && shelf.remove(syncedKinds[kind].groupOf(record), recordKey(kind, id));
+  }
+
+  const all = (kind) => [...records[kind].values()];
+
+  const ofCase = (caseId) =>
+    Object.values(syncedKinds).flatMap(({ name, caseIdOf }) =>
+      all(name)
+        .filter((record) => caseIdOf(record) === caseId)
+        .map((record) => [name, record]),
+    );
+
+  return {
+    all,
+    ofCase,
+    drop,
+    get: (kind, id) => records[kind].get(id),
+    summary: (key) => summaries.get(key)?.value,
+    now: () => ++moment,
+    changedSince: (kind, id, then) => changedAt.get(recordKey(kind, id)) > then,
+
+    /** An older copy never replaces a newer one. Resolves once the record is stored. */
+    put(kind, record) {
+      const kept = records[kind].get(record.id);
+      const isNews = !kept || isNewer(record, kept);
+      if (isNews) {
+        records[kind].set(record.id, record);
+        stamp(kind, record.id);
+      }
+      const place = [syncedKinds[kind].groupOf(record), recordKey(kind, record.id)];
+      return isNews || !shelf.has(...place) ? shelf.put(...place, isNews ? record : kept) : undefined;
+    },
+
+    /** A summary without a group is kept in memory only. A stored one vouches that its group is whole. */
+    putSummary({ key, group }, value) {
+      const isNews = JSON.stringify(summaries.get(key)?.value) !== JSON.stringify(value);
+      if (isNews) summaries.set(key, { group, value });
+      const name = `${SUMMARY}/${key}`;
+      if (group && (isNews || !shelf.has(group, name)))
+        shelf.put(group, name, value, { onlyIfWhole: true }).then(() => onChange());
+      onChange();
+    },
+
+    isStored: ({ key, group }) => shelf.has(group, `${SUMMARY}/${key}`),
+
+    dropCase(caseId) {
+      for (const [kind, record] of ofCase(caseId)) drop(kind, record.id);
+      for (const [key, { group }] of summaries) if (group === caseId) summaries.delete(key);
+      return shelf.removeGroup(caseId);
+    },
+
+    async load() {
+      const damagedGroups = new Set();
+      for (const { group, name, value } of await shelf.load()) {
+        const [kind] = name.split("/");
+        if (kind === SUMMARY && isMap(value)) summaries.set(name.slice(SUMMARY.length + 1), { group, value });
+        else if (records[kind] && name === recordKey(kind, value?.id)) records[kind].set(value.id, value);
+        else {
+          damagedGroups.add(group);
+          shelf.remove(group, name);
+        }
+      }
+      for (const [key, { group }] of summaries) {
+        if (!damagedGroups.has(group)) continue;
+        summaries.delete(key);
+        shelf.remove(group, `${SUMMARY}/${key}`);
+      }
+    },
+  };
+}

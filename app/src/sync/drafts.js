@@ -1,0 +1,32 @@
+import pLimit from "p-limit";
+import { readAll } from "./storedValues.js";
+
+const DRAFT_FORMAT = 1;
+
+/** Typing that was not saved yet, kept by the form's name: `{ recordId, opened, typed }`. */
+export function createDrafts(storage) {
+  const drafts = new Map();
+  const inTurn = pLimit(1);
+  // A draft is a courtesy. When storage refuses it, Save is where the person is told.
+  const store = (work) => inTurn(work).catch(() => {});
+
+  return {
+    get: (name) => drafts.get(name),
+    isFor: (recordId) => [...drafts.values()].some((draft) => draft.recordId === recordId),
+
+    set(name, draft) {
+      drafts.set(name, draft);
+      return store(
+        () =>
+          drafts.get(name) === draft && storage.set(name, JSON.stringify({ format: DRAFT_FORMAT, ...draft })),
+      );
+    },
+
+    remove: (name) => drafts.delete(name) && store(() => storage.remove([name])),
+
+    async load() {
+      for (const { key, value } of await readAll(storage))
+        if (value?.format === DRAFT_FORMAT) drafts.set(key, value);
+    },
+  };
+}

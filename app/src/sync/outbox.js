@@ -1,0 +1,128 @@
+import { cancelOut, ENTRY_FORMAT, isConflict, mergeEntries } from "./entries.js";
+import { createOutboxStore } from "./outboxStore.js";
+import { syncedKinds } from "./syncedKinds.js";
+
+const RECEIPTS_KEPT = 200;
+
+/** The queue of edits that were saved on this device. Every change to it holds one lock, across tabs. */
+export function createOutbox({ storage, tabs, newId, onChange }) {
+  const store = createOutboxStore({ storage, onChange });
+  const { entries, entriesFor, unreadable } = store;
+  const siblingsOf = (entry) => entriesFor(entry.kind, entry.recordId);
+  let isBehind = true;
+
+  const exclusively = (work) =>
+    tabs.exclusive(async ({ changedElsewhere }) => {
+      isBehind ||= changedElsewhere;
+      if (isBehind) await store.load();
+      isBehind = false;
+      return work();
+    });
+
+  /** Acts on an entry as it now is, unless it was sent or dropped in the meantime. */
+  const ifStillFirst = (entry, work) =>
+    exclusively(() => (siblingsOf(entry)[0]?.id === entry.id ? work(siblingsOf(entry)[0]) : undefined));
+
+  /** The version that an edit builds on: the one its author saw, moved past this device's own writes only. */
+  function movedVersion(edit) {
+    const { from, to } = store.receiptsFor(edit).at(-1)?.versions ?? {};
+    return from <= edit.baseVersion && edit.baseVersion < to ? to : edit.baseVersion;
+  }
+
+  /** Last first, so that a crash leaves no entry without the one that it builds on. */
+  async function drop(dropped) {
+    for (const entry of [...dropped].reverse()) await store.remove([...(entry.replaces ?? []), entry.id]);
+  }
+
+  /** Stores an edit under a new key, in the place of the entries that it replaces. */
+  const enqueue = (edit, replaced = []) =>
+    store.write({
+      ...edit,
+      format: ENTRY_FORMAT,
+      id: newId(),
+      order: replaced[0]?.order ?? store.nextOrder(),
+      sent: false,
+      refusal: undefined,
+      replaces: replaced.length ? replaced.flatMap(({ id, replaces = [] }) => [...replaces, id]) : undefined,
+    });
+
+  function add(edit) {
+    const waiting = siblingsOf(edit);
+    const [first, last] = [waiting[0], waiting.at(-1)];
+    if (first?.refusal && !isConflict(first)) {
+      // Saving a refused record again is how its author corrects it.
+      const corrected = mergeEntries([...waiting, edit]);
+      return cancelOut(first, corrected) ? drop(waiting) : enqueue(corrected, waiting);
+    }
+    if (
+      last &&
+      !last.sent &&
+      movedVersion(last) === movedVersion(edit) &&
+      syncedKinds[edit.kind].absorbs(last, edit)
+    ) {
+      const merged = mergeEntries([last, edit]);
+      return cancelOut(last, merged) ? drop([last]) : store.write(merged);
+    }
+    return enqueue(edit);
+  }
+
+  function settle(entry, version) {
+    const { format, id, order, kind, recordId, baseVersion, replaces = [] } = entry;
+    const earlier = store.receiptsFor(entry);
+    const run = earlier.at(-1)?.versions;
+    const versions = { from: run?.to === baseVersion ? run.from : baseVersion, to: version ?? baseVersion };
+    return store.write({
+      format,
+      id,
+      order,
+      kind,
+      recordId,
+      versions,
+      replaces: [...replaces, ...earlier.map((receipt) => receipt.id)],
+    });
+  }
+
+  return {
+    entries,
+    entriesFor,
+    unreadable,
+    catchUp: () => exclusively(() => {}),
+    add: (edit) => exclusively(() => add(edit)),
+    settle: (entry, version) => ifStillFirst(entry, (current) => settle(current, version)),
+    park: (entry, refusal) => ifStillFirst(entry, (current) => store.write({ ...current, refusal })),
+
+    /** Freezes an entry before its first request, and returns it as it must be sent. */
+    claim: (entry) =>
+      ifStillFirst(entry, async (current) => {
+        if (current.refusal) return undefined;
+        if (!current.sent) await store.write({ ...current, sent: true, baseVersion: movedVersion(current) });
+        return siblingsOf(entry)[0];
+      }),
+
+    /**
+     * Drops the entries that a person was shown, or replaces them with one edit. Does nothing, and answers false,
+     * when those records have other entries by now.
+     */
+    decide: (shown, edit) =>
+      exclusively(async () => {
+        const current = new Set(shown.flatMap(siblingsOf));
+        if (current.size !== shown.length || !shown.every((entry) => current.has(entry))) return false;
+        await (edit ? enqueue(edit, shown) : drop(shown));
+        return true;
+      }),
+
+    dropUnreadable: () =>
+      exclusively(async () => {
+        await storage.remove(unreadable());
+        await store.load();
+      }),
+
+    /** Old receipts go, but for those that a waiting edit or a draft still builds on. */
+    tidy: (hasDraft) =>
+      exclusively(() => {
+        const old = store.receipts().slice(0, -RECEIPTS_KEPT);
+        const unused = old.filter((receipt) => !siblingsOf(receipt).length && !hasDraft(receipt.recordId));
+        return unused.length ? store.remove(unused.map(({ id }) => id)) : undefined;
+      }),
+  };
+}

@@ -1,0 +1,118 @@
+import pLimit from "p-limit";
+import { readAll } from "./storedValues.js";
+
+/** In characters. It leaves about half of Android's 6 MB, or a browser's 5 MB, to the outbox. */
+const CACHE_BUDGET = 2_500_000;
+// The server, firm and user that stand before every key.
+const KEY_PREFIX_SIZE = 150;
+const LAST_USE = "used";
+
+/**
+ * The cache's copy in storage. Values are kept in groups (a case with its records), and the least recently used
+ * group goes first. `neededGroups()` names those that a waiting edit needs.
+ */
+export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUDGET }) {
+  const groups = new Map();
+  const inTurn = pLimit(1);
+  let size = 0;
+  let uses = 0;
+  let isClosed = false;
+
+  function groupNamed(name) {
+    if (!groups.has(name)) groups.set(name, { name, lastUse: 0, sizes: new Map() });
+    return groups.get(name);
+  }
+
+  function account({ sizes }, name, text) {
+    const stored = text === undefined ? 0 : text.length + name.length + KEY_PREFIX_SIZE;
+    size += stored - (sizes.get(name) ?? 0);
+    if (stored) sizes.set(name, stored);
+    else sizes.delete(name);
+  }
+
+  async function evict(group) {
+    // Last in, first out, so that a group that is half removed no longer claims to be whole.
+    const names = [...group.sizes.keys()].reverse();
+    groups.delete(group.name);
+    for (const name of names) account(group, name);
+    onEvict(group.name);
+    await storage.remove(names.map((name) => `${group.name}/${name}`));
+  }
+
+  /** Frees a tenth of the budget if it can, and tells whether it freed anything. */
+  async function makeRoom(sparedGroup) {
+    const needed = neededGroups();
+    const spare = [...groups.values()].filter(({ name }) => name !== sparedGroup && !needed.has(name));
+    const target = size - budget / 10;
+    for (const group of spare.sort((a, b) => a.lastUse - b.lastUse)) {
+      if (size > target) await evict(group);
+    }
+    return spare.length > 0;
+  }
+
+  /** Runs a write, dropping cached groups for as long as that may help it succeed. */
+  async function withRoom(write, sparedGroup) {
+    for (;;) {
+      try {
+        return await write();
+      } catch (error) {
+        if (!(await makeRoom(sparedGroup))) throw error;
+      }
+    }
+  }
+
+  async function write(groupName, name, value) {
+    const text = JSON.stringify(value);
+    await withRoom(async () => {
+      if (size + text.length > budget && !groupNamed(groupName).sizes.has(name))
+        throw new Error("The cache is full.");
+      await storage.set(`${groupName}/${name}`, text);
+    }, groupName);
+    account(groupNamed(groupName), name, text);
+  }
+
+  const has = (groupName, name) => groups.get(groupName)?.sizes.has(name) ?? false;
+
+  /** A value that does not fit stays in memory only, and its group then counts as partial. */
+  const put = (groupName, name, value, { onlyIfWhole = false } = {}) =>
+    inTurn(async () => {
+      if (isClosed) return;
+      if (groupNamed(groupName).isPartial && (onlyIfWhole || !has(groupName, name))) return;
+      await write(groupName, name, value).catch(() => (groupNamed(groupName).isPartial = true));
+    });
+
+  const remove = (groupName, name) =>
+    inTurn(async () => {
+      account(groupNamed(groupName), name);
+      await storage.remove([`${groupName}/${name}`]);
+    }).catch(() => {});
+
+  return {
+    has,
+    put,
+    remove,
+    withRoom,
+    removeGroup: (groupName) => inTurn(() => evict(groupNamed(groupName))).catch(() => {}),
+    /** Finishes what was asked so far and stores nothing more, so that a wipe leaves nothing behind. */
+    close: () => inTurn(() => (isClosed = true)),
+
+    use(groupName) {
+      Object.assign(groupNamed(groupName), { lastUse: ++uses, isPartial: false });
+      put(groupName, LAST_USE, uses);
+    },
+
+    /** What is stored, as `{ group, name, value }`; an unreadable one has no value. */
+    async load() {
+      const loaded = [];
+      for (const { key, text, value } of await readAll(storage)) {
+        const [groupName, ...rest] = key.split("/");
+        const [group, name] = [groupNamed(groupName), rest.join("/")];
+        account(group, name, text);
+        if (name === LAST_USE) group.lastUse = Number(value) || 0;
+        else loaded.push({ group: groupName, name, value });
+        uses = Math.max(uses, group.lastUse);
+      }
+      return loaded;
+    },
+  };
+}

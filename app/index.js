@@ -1,0 +1,4 @@
+import { registerRootComponent } from "expo";
+import Quittance from "./App";
+
+registerRootComponent(Quittance);

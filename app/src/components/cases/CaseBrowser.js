@@ -1,0 +1,101 @@
+import { useRef, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
+import { caseKind } from "../../../../rules/cases/caseKind";
+import { limits } from "../../../../rules/limits";
+import { colors, sizes } from "../../constants/theme";
+import { useCaseList } from "../../hooks/useCaseList";
+import FilterTabs from "../common/FilterTabs";
+import { FLOATING_CLEARANCE } from "../common/FloatingButton";
+import { layout } from "../common/layout";
+import Row from "../common/Row";
+import SearchBox from "../common/SearchBox";
+import Words from "../common/Words";
+import Dropdown from "../forms/Dropdown";
+import CaseTile from "./CaseTile";
+import NoCasesFound from "./NoCasesFound";
+
+const chapters = [
+  { label: "Any" },
+  ...caseKind.fields.chapter.options.map(({ value }) => ({ value, label: `Ch. ${value}` })),
+];
+const statuses = [{ label: "All" }, ...caseKind.fields.status.options];
+const NO_FILTERS = { q: "" };
+
+/** The firm's cases, with search and filters: the Cases tab, or the pane beside the open case. */
+export default function CaseBrowser({ openCaseId, columns = 1 }) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { cases, firstPage, onRowSeen } = useCaseList(filters);
+  const list = useRef();
+  const onRowsInView = useLatestCallback(({ viewableItems }) => onRowSeen(viewableItems.at(-1)?.index ?? 0));
+  const { q, chapter, status } = filters;
+
+  const filterBy = (name) => (value) => {
+    setFilters({ ...filters, [name]: value });
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  return (
+    <View style={styles.browser}>
+      <Row gap={8} style={styles.search}>
+        <SearchBox
+          label="Name or case number"
+          value={q}
+          onChange={filterBy("q")}
+          maxLength={limits.searchCharacters}
+          style={layout.fill}
+        />
+        <Dropdown
+          label="Filter by chapter"
+          options={chapters}
+          value={chapter}
+          onChange={filterBy("chapter")}
+          style={styles.chapter}
+          shownAs={
+            <Words size="small" weight="semibold" color={chapter ? colors.brand : colors.ink}>
+              {chapter ? `Ch. ${chapter}` : "Chapter"}
+            </Words>
+          }
+        />
+      </Row>
+      <FilterTabs label="Filter by status" options={statuses} value={status} onChange={filterBy("status")} />
+      <FlatList
+        key={columns}
+        ref={list}
+        data={cases}
+        numColumns={columns}
+        columnWrapperStyle={columns > 1 ? styles.columns : undefined}
+        renderItem={({ item }) => (
+          <CaseTile caseId={item.id} isOpen={item.id === openCaseId} style={columns > 1 && styles.half} />
+        )}
+        onViewableItemsChanged={onRowsInView}
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <NoCasesFound
+            state={firstPage}
+            isFiltered={Boolean(q.trim() || chapter || status)}
+            onClear={() => setFilters(NO_FILTERS)}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  browser: { flex: 1, backgroundColor: colors.canvas },
+  search: {
+    paddingHorizontal: sizes.page,
+    paddingTop: sizes.gap,
+    paddingBottom: 2,
+    backgroundColor: colors.surface,
+  },
+  chapter: { minHeight: sizes.touch + 2, minWidth: 104 },
+  list: { flexGrow: 1, padding: sizes.page, paddingBottom: FLOATING_CLEARANCE, gap: sizes.gap },
+  columns: { justifyContent: "space-between" },
+  half: { width: "49.2%" },
+});

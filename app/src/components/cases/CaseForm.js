@@ -1,0 +1,45 @@
+import { caseKind } from "../../../../rules/cases/caseKind";
+import { statusesOpenTo } from "../../../../rules/cases/caseStatus";
+import { useFormValue } from "../../hooks/useFieldForm";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useUser } from "../../hooks/useSession";
+import Field from "../forms/Field";
+import FieldPair from "../forms/FieldPair";
+import FormPage from "../forms/FormPage";
+import CaseDateFields from "./CaseDateFields";
+import CaseNumberWarning from "./CaseNumberWarning";
+import TrusteeField from "./TrusteeField";
+
+export default function CaseForm({ record, title, submitLabel, onSaved }) {
+  const form = useRecordForm({ kind: caseKind, record, onSaved });
+  const allowed = statusesOpenTo(useUser(), form.opened ?? null);
+  const statuses = caseKind.fields.status.options.filter(({ value }) => allowed.includes(value));
+  const offersJoint = useFormValue(form, ({ debtorKind, joint }) => debtorKind !== "company" || joint);
+
+  return (
+    <FormPage form={form} title={title} submitLabel={submitLabel}>
+      <FieldPair>
+        <Field form={form} name="chapter" />
+        <Field form={form} name="debtorKind" />
+      </FieldPair>
+      <Field form={form} name="chapter11Kind" />
+      <Field form={form} name="debtorName" />
+      {offersJoint && <Field form={form} name="joint" label="Joint filing with a spouse" />}
+      <Field form={form} name="jointDebtorName" />
+      <Field form={form} name="district" />
+      <TrusteeField form={form} />
+      <FieldPair>
+        <Field
+          form={form}
+          name="caseNumber"
+          placeholder="Optional until filed"
+          autoCapitalize="none"
+          keyboardType="numbers-and-punctuation"
+        />
+        <Field form={form} name="status" options={statuses} />
+      </FieldPair>
+      <CaseNumberWarning form={form} />
+      <CaseDateFields form={form} />
+    </FormPage>
+  );
+}

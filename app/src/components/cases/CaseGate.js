@@ -1,0 +1,43 @@
+import { useEffect } from "react";
+import { OpenCaseContext } from "../../hooks/useOpenCase";
+import { useRead } from "../../hooks/useRead";
+import { useWorkspace } from "../../hooks/useSession";
+import { useRecord, useSynced } from "../../hooks/useSynced";
+import { showTab } from "../../navigation/moves";
+import { dashboardRead } from "../../sync/reads/caseReads";
+import EmptyState from "../common/EmptyState";
+import Page from "../common/Page";
+import TopBar from "../common/TopBar";
+import NotLoaded from "../sync/NotLoaded";
+
+/** Keeps a case fresh and shows its screens once it is on the device. They get it from useOpenCase. */
+export default function CaseGate({ caseId, children }) {
+  const workspace = useWorkspace();
+  const state = useRead(dashboardRead(caseId));
+  const record = useRecord("case", caseId);
+  const isSending = useSynced(({ outbox }) =>
+    outbox.entries().some((entry) => entry.caseId === caseId && !entry.refusal),
+  );
+
+  // My edits can move the status and add to the history, so fetch those as soon as the last one has gone.
+  useEffect(() => {
+    if (isSending) return () => void workspace.refresh(dashboardRead(caseId), { afresh: true });
+  }, [workspace, caseId, isSending]);
+
+  if (record) return <OpenCaseContext value={record}>{children}</OpenCaseContext>;
+  return (
+    <Page bar={<TopBar title="Case" exit="back" />}>
+      {state.error?.status === 404 ? (
+        <EmptyState
+          icon="trash-outline"
+          tone="grey"
+          title="This case is not here"
+          hint={state.error.message}
+          action={{ label: "See all cases", variant: "secondary", onPress: () => showTab("Cases") }}
+        />
+      ) : (
+        <NotLoaded state={state} what="this case" />
+      )}
+    </Page>
+  );
+}

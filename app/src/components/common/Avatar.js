@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import Words from "./Words";
+
+function initialsOf(name) {
+  const [first, ...others] = name.split(" ").map(([letter]) => letter);
+  return `${first}${others.at(-1) ?? ""}`.toUpperCase();
+}
+
+export default function Avatar({ name, size = 46 }) {
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2 }]}>
+      <Words
+        size={size > 50 ? "title" : "body"}
+        weight="bold"
+        color={colors.surface}
+        allowFontScaling={false}
+      >
+        {initialsOf(name)}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { backgroundColor: colors.brand, alignItems: "center", justifyContent: "center" },
+});

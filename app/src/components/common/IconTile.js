@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+import { tones } from "../../constants/theme";
+import Icon from "./Icon";
+
+export default function IconTile({ icon, tone = "blue", size = 40, round = false }) {
+  const { text, ground } = tones[tone];
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: round ? size / 2 : 10, backgroundColor: ground },
+      ]}
+    >
+      <Icon name={icon} size={size / 2} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { corners, tones } from "../../constants/theme";
+import Icon from "./Icon";
+import Words from "./Words";
+
+const icons = { red: "alert-circle", amber: "warning-outline", green: "checkmark-circle" };
+
+/** A tinted message in the page. A red one is announced. */
+export default function Notice({
+  tone = "blue",
+  icon = icons[tone] ?? "information-circle-outline",
+  title,
+  text,
+  children,
+}) {
+  const { text: color, ground } = tones[tone];
+  return (
+    <View role={tone === "red" ? "alert" : undefined} style={[styles.notice, { backgroundColor: ground }]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.body}>
+        {title && (
+          <Words weight="bold" color={color}>
+            {title}
+          </Words>
+        )}
+        {text && (
+          <Words size="small" color={color}>
+            {text}
+          </Words>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: "row", gap: 10, padding: 12, borderRadius: corners.control },
+  body: { flex: 1, gap: 4 },
+});

@@ -1,0 +1,23 @@
+import { formatTypedDate, parseTypedDate } from "../../../../rules/dates";
+import DayChooser from "./DayChooser";
+import TextField from "./TextField";
+
+/** A calendar date, typed in any usual way or picked from the system's calendar. */
+export default function DateField({ value, onChange, onBlur, ...rest }) {
+  const date = parseTypedDate(value ?? "");
+  const show = (chosen) => onChange(formatTypedDate(chosen));
+  return (
+    <TextField
+      placeholder="MM/DD/YYYY"
+      keyboardType="numbers-and-punctuation"
+      value={value}
+      onChange={onChange}
+      onBlur={() => {
+        if (date) show(date);
+        onBlur?.();
+      }}
+      trailing={<DayChooser label="Pick from a calendar" date={date ?? undefined} onChoose={show} />}
+      {...rest}
+    />
+  );
+}

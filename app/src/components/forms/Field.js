@@ -1,0 +1,50 @@
+import { useController } from "react-hook-form";
+import { Platform } from "react-native";
+import { isAsked } from "../../../../rules/fields/checkFields";
+import { useFormValue } from "../../hooks/useFieldForm";
+import { fieldControls } from "./fieldControls";
+
+function AskedField({ form, name, isLast = false, ...rest }) {
+  const description = form.fields[name];
+  const { Control, isLine, props } = fieldControls[description.kind];
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: registerControl, value, onChange, onBlur } = field;
+
+  // With a keyboard Tab moves on and Enter submits. A phone has one key for both.
+  const submits = isLast || Platform.OS === "web";
+  const lineProps = isLine && {
+    enterKeyHint: submits ? "done" : "next",
+    submitBehavior: "submit",
+    blurOnSubmit: false,
+    onSubmitEditing: submits ? form.submit : () => form.moveOnFrom(name),
+  };
+
+  return (
+    <Control
+      ref={(control) => {
+        registerControl(control);
+        form.shownFields.set(name, { control, isLine });
+      }}
+      label={description.label}
+      hint={description.hint}
+      required={Boolean(description.required)}
+      error={fieldState.error?.message}
+      value={value}
+      onChange={onChange}
+      onBlur={onBlur}
+      {...lineProps}
+      {...props?.(description)}
+      {...rest}
+    />
+  );
+}
+
+function ConditionalField({ form, name, ...rest }) {
+  const applies = useFormValue(form, (values) => isAsked(form.fields[name], values, form.context));
+  return applies && <AskedField form={form} name={name} {...rest} />;
+}
+
+/** One described field of a form (see useFieldForm), shown only while it applies. Other props go to its control. */
+export default function Field(props) {
+  return props.form.fields[props.name].when ? <ConditionalField {...props} /> : <AskedField {...props} />;
+}

@@ -1,0 +1,28 @@
+import FieldFrame from "./FieldFrame";
+import TextBox from "./TextBox";
+
+export default function TextField({
+  label,
+  required,
+  error,
+  hint,
+  value,
+  onChange,
+  frameStyle,
+  children,
+  ...rest
+}) {
+  return (
+    <FieldFrame label={label} required={required} error={error} hint={hint} style={frameStyle}>
+      <TextBox
+        aria-label={label}
+        aria-required={required}
+        isWrong={Boolean(error)}
+        value={value ?? ""}
+        onChangeText={onChange}
+        {...rest}
+      />
+      {children}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, sizes } from "../../constants/theme";
+import { useUser } from "../../hooks/useSession";
+import Avatar from "../common/Avatar";
+import { layout } from "../common/layout";
+import Row from "../common/Row";
+import Words from "../common/Words";
+import SyncBadge from "../sync/SyncBadge";
+import SyncBanner from "../sync/SyncBanner";
+
+function partOfDay() {
+  const hour = new Date().getHours();
+  return (hour < 12 && "morning") || (hour < 17 && "afternoon") || "evening";
+}
+
+/** Home's white top bar. */
+export default function Greeting() {
+  const { displayName } = useUser();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View>
+      {useIsFocused() && <StatusBar style="dark" />}
+      <Row style={[styles.bar, { paddingTop: top + sizes.gap }]}>
+        <Avatar name={displayName} />
+        <View style={layout.fill}>
+          <Words size="small" color={colors.muted} lines={1}>
+            Good {partOfDay()},
+          </Words>
+          <Words role="heading" aria-level={1} size="heading" weight="bold" lines={1}>
+            {displayName}
+          </Words>
+        </View>
+        <SyncBadge />
+      </Row>
+      <SyncBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: sizes.page,
+    paddingBottom: sizes.gap,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+});

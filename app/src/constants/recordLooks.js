@@ -1,0 +1,5 @@
+/** How each kind of record appears in lists of changes: its icon, and the screen on which it is edited. */
+export const recordLooks = {
+  case: { icon: "create-outline", editScreen: ({ caseId }) => ["EditCase", { caseId }] },
+  note: { icon: "reader-outline", editScreen: ({ caseId, recordId }) => ["EditNote", { caseId, recordId }] },
+};

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from "react";
+import { useWorkspace } from "./useSession";
+
+/** Follows something in the workspace. `select` must give the same value for as long as nothing changes. */
+export function useSynced(select) {
+  const workspace = useWorkspace();
+  return useSyncExternalStore(workspace.onChange, () => select(workspace));
+}
+
+export const useRecord = (kind, id) => useSynced((workspace) => workspace.get(kind, id));
+
+export const useRecords = (kind, caseId) => useSynced((workspace) => workspace.list(kind, caseId));
+
+export const useIsOnline = () => useSynced(({ connection }) => connection.isOnline());
+
+export const useEntries = () => useSynced(({ outbox }) => outbox.entries());

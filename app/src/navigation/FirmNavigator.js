@@ -1,0 +1,54 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { Suspense } from "react";
+import CaseGate from "../components/cases/CaseGate";
+import BackgroundWork from "../components/sync/BackgroundWork";
+import ConflictWatcher from "../components/sync/ConflictWatcher";
+import { firmLinking, placeIn } from "./addresses";
+import MainNavigator from "./MainNavigator";
+import { navigationRef } from "./moves";
+import { containerLook, stackLook } from "./navigationLook";
+import { stackScreens } from "./stackScreens";
+import { whileScreenLoads } from "./TabSet";
+import WideFrame from "./WideFrame";
+
+const Stack = createStackNavigator();
+
+function aroundStack({ state, children }) {
+  const place = placeIn(state);
+  return (
+    <WideFrame place={place}>
+      {children}
+      <ConflictWatcher {...place} />
+    </WideFrame>
+  );
+}
+
+const onDemand = ({ children }) => <Suspense fallback={whileScreenLoads}>{children}</Suspense>;
+
+const inItsCase = (screen) => (
+  <CaseGate key={screen.route.params.caseId} caseId={screen.route.params.caseId}>
+    {onDemand(screen)}
+  </CaseGate>
+);
+
+/** Everything that a member of a firm sees. */
+export default function FirmNavigator() {
+  return (
+    <NavigationContainer ref={navigationRef} linking={firmLinking} {...containerLook}>
+      <Stack.Navigator screenOptions={stackLook} layout={aroundStack}>
+        <Stack.Screen name="Main" component={MainNavigator} />
+        {stackScreens.map(({ name, title, path, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title }}
+            layout={path.startsWith("cases/:caseId") ? inItsCase : onDemand}
+          />
+        ))}
+      </Stack.Navigator>
+      <BackgroundWork />
+    </NavigationContainer>
+  );
+}

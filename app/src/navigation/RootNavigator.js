@@ -1,0 +1,36 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { SessionContext } from "../hooks/useSession";
+import ChooseFirmScreen from "../screens/auth/ChooseFirmScreen";
+import { keepAppOffline } from "../services/host";
+import { showFailure } from "../services/questions";
+import { restoreSession, sessionStore } from "../services/session";
+import { useStore } from "../utils/store";
+import FirmNavigator from "./FirmNavigator";
+import WelcomeNavigator from "./WelcomeNavigator";
+
+const NO_STORAGE = new Error(
+  "Quittance cannot use this device's storage. Allow it to store data, then open it again.",
+);
+
+function screensFor({ isRestored, user, token, workspace }) {
+  if (!isRestored) return null;
+  if (workspace) return <FirmNavigator key={`${user.id} ${token}`} />;
+  return token ? <ChooseFirmScreen /> : <WelcomeNavigator />;
+}
+
+export default function RootNavigator() {
+  const session = useStore(sessionStore);
+
+  useEffect(() => {
+    restoreSession().catch(() => showFailure(NO_STORAGE));
+    keepAppOffline();
+  }, []);
+
+  return (
+    <SessionContext value={session}>
+      <StatusBar style="light" />
+      {screensFor(session)}
+    </SessionContext>
+  );
+}

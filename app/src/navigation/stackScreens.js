@@ -1,0 +1,27 @@
+import ChangePasswordScreen from "../screens/account/ChangePasswordScreen";
+import YourProfileScreen from "../screens/account/YourProfileScreen";
+import EditCaseScreen from "../screens/cases/EditCaseScreen";
+import EditNoteScreen from "../screens/cases/EditNoteScreen";
+import NewCaseScreen from "../screens/cases/NewCaseScreen";
+import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
+import CaseNavigator from "./CaseNavigator";
+import { caseTabs } from "./caseTabs";
+
+/**
+ * The screens that open over the main tabs. One under /cases/:caseId is drawn inside a CaseGate. A path's first
+ * part names the main tab that it belongs to, and `:recordId` the record that it edits.
+ */
+export const stackScreens = [
+  { name: "NewCase", title: "New case", path: "cases/new", component: NewCaseScreen },
+  { name: "Case", path: "cases/:caseId", component: CaseNavigator, tabs: caseTabs },
+  { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
+  { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
+  { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
+  { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
+  {
+    name: "ChangePassword",
+    title: "Change password",
+    path: "account/password",
+    component: ChangePasswordScreen,
+  },
+];

@@ -2,6 +2,7 @@ import ChangePasswordScreen from "../screens/account/ChangePasswordScreen";
 import YourProfileScreen from "../screens/account/YourProfileScreen";
 import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
+import HistoryScreen from "../screens/cases/HistoryScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
@@ -14,6 +15,7 @@ import { caseTabs } from "./caseTabs";
 export const stackScreens = [
   { name: "NewCase", title: "New case", path: "cases/new", component: NewCaseScreen },
   { name: "Case", path: "cases/:caseId", component: CaseNavigator, tabs: caseTabs },
+  { name: "History", title: "History", path: "cases/:caseId/history", component: HistoryScreen },
   { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
+import { joinTypingRuns } from "../../../../rules/history/historyEntries";
 import { saveSentences } from "../../../../rules/records/changeWords";
 import { recordKinds } from "../../../../rules/records/recordKinds";
 import { recordLooks } from "../../constants/recordLooks";
-import { useCaseDashboard } from "../../hooks/useOpenCase";
+import { useCaseDashboard, useOpenCase } from "../../hooks/useOpenCase";
 import { dotted, shortWhen } from "../../utils/when";
 import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
@@ -18,24 +20,23 @@ function headline(entry) {
 }
 
 export default function LatestChanges() {
-  const history = useCaseDashboard().summary?.history ?? [];
-  const rows = history.map((entry) => ({ ...entry, headline: headline(entry) }));
-  // A note that saves itself makes a run of like entries.
-  const distinct = rows.filter(
-    (row, place) =>
-      row.headline !== rows[place - 1]?.headline || row.authorName !== rows[place - 1].authorName,
-  );
-  if (!distinct.length) return null;
+  const navigation = useNavigation();
+  const { id: caseId } = useOpenCase();
+  const saves = joinTypingRuns(useCaseDashboard().summary?.history ?? []);
+  if (!saves.length) return null;
   return (
-    <Section title="Latest changes">
+    <Section
+      title="Latest changes"
+      action={{ label: "See history", onPress: () => navigation.navigate("History", { caseId }) }}
+    >
       <RowPanel>
-        {distinct.slice(0, SHOWN).map((row) => (
+        {saves.slice(0, SHOWN).map((entry) => (
           <ListRow
-            key={row.id}
-            icon={recordLooks[row.kind].icon}
+            key={entry.id}
+            icon={recordLooks[entry.kind].icon}
             tone="grey"
-            title={row.headline}
-            subtitle={dotted(row.authorName, shortWhen(row.createdAt))}
+            title={headline(entry)}
+            subtitle={dotted(entry.authorName, shortWhen(entry.createdAt))}
           />
         ))}
       </RowPanel>

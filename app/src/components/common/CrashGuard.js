@@ -1,7 +1,8 @@
+import { reloadAppAsync } from "expo";
 import { Component } from "react";
 import EmptyState from "./EmptyState";
 
-/** Shows a way on, in place of a blank page, when drawing a screen throws. */
+/** Shows a way on when drawing a screen throws, as it does when a new release has replaced that screen's code. */
 export default class CrashGuard extends Component {
   state = { hasCrashed: false };
 
@@ -17,7 +18,7 @@ export default class CrashGuard extends Component {
         tone="red"
         title="This screen could not be shown"
         hint="Everything that you saved is safe."
-        action={{ label: "Try again", onPress: () => this.setState({ hasCrashed: false }) }}
+        action={{ label: "Reload", onPress: reloadAppAsync }}
       />
     );
   }

@@ -11,12 +11,20 @@ const permissions = {
   undoFiled: { ...attorney, what: "take back a filed status" },
   closeCase: { ...attorney, what: "close a case" },
   reopenCase: { ...attorney, what: "reopen a case" },
+  manageFirm: { ...admin, what: "manage the firm's settings" },
+  manageTemplates: { ...admin, what: "manage templates and processes" },
+  manageIntegrations: { ...admin, what: "manage connections" },
   manageMembers: { ...admin, what: "manage members" },
 };
 
 export const may = (user, action) => permissions[action].holds(user);
 
-export function demand(user, action) {
+/** The role message, for someone who may not. */
+export function refusalFor(user, action) {
   const { who, what } = permissions[action];
-  if (!may(user, action)) throw forbidden(`Only ${who} can ${what}.`);
+  return may(user, action) ? undefined : `Only ${who} can ${what}.`;
+}
+
+export function demand(user, action) {
+  if (!may(user, action)) throw forbidden(refusalFor(user, action));
 }

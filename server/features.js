@@ -1,8 +1,10 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
+import { invitationRoute } from "./firms/invitationRoute.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
+import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
@@ -14,10 +16,12 @@ import { noteFeature } from "./notes/noteFeature.js";
  * - `afterCaseSaved(request, { before, after })`: runs in the transaction that creates or saves a case, and
  *   returns the case if it changed it.
  * - `beforeCaseDeleted(request, caseRecord)`: runs in the transaction that deletes one, and may refuse.
+ * - `partners`: see integrations/integrationFeature.js.
  */
 export const features = [
   { routes: caseRoutes },
   noteFeature,
   historyFeature,
-  { routes: [healthRoute, ...accountRoutes, ...firmRoutes], jobs: [mailJob, tidyJob] },
+  { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
+  integrationFeature,
 ];

@@ -4,6 +4,8 @@ import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
 import HistoryScreen from "../screens/cases/HistoryScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
+import { firmSettings } from "../screens/firm/firmSettings";
+import FirmSettingsScreen from "../screens/firm/FirmSettingsScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
@@ -26,4 +28,6 @@ export const stackScreens = [
     path: "account/password",
     component: ChangePasswordScreen,
   },
+  { name: "FirmSettings", title: "Firm settings", path: "account/firm", component: FirmSettingsScreen },
+  ...firmSettings.map((setting) => ({ ...setting, path: `account/firm/${setting.path}` })),
 ];

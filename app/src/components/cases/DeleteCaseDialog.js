@@ -5,11 +5,9 @@ import { useWorkspace } from "../../hooks/useSession";
 import { showTab } from "../../navigation/moves";
 import { deleteCase } from "../../services/api/caseCalls";
 import { showToast } from "../../services/toast";
-import ActionButton from "../common/ActionButton";
-import Dialog from "../common/Dialog";
+import FormDialog from "../common/FormDialog";
 import Words from "../common/Words";
 import Field from "../forms/Field";
-import SubmitButton from "../forms/SubmitButton";
 
 const fields = {
   name: { kind: "text", label: "Type the debtor's name to confirm", required: "Type the debtor's name." },
@@ -29,14 +27,19 @@ export default function DeleteCaseDialog({ record, onDismiss }) {
   });
 
   return (
-    <Dialog title="Delete this case?" icon="trash-outline" tone="red" onDismiss={onDismiss}>
+    <FormDialog
+      form={form}
+      submit={{ label: "Delete for good", variant: "danger" }}
+      title="Delete this case?"
+      icon="trash-outline"
+      tone="red"
+      onDismiss={onDismiss}
+    >
       <Words>
         The case of <Words weight="bold">{record.debtorName}</Words> and everything in it will be deleted for
         the whole firm. This cannot be undone.
       </Words>
       <Field form={form} name="name" isLast />
-      <SubmitButton form={form} label="Delete for good" variant="danger" />
-      <ActionButton label="Cancel" variant="secondary" onPress={onDismiss} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { may, roleLabels } from "../../../../rules/permissions";
+import { may } from "../../../../rules/permissions";
 import { confirmSignOut } from "../../components/account/confirmSignOut";
-import InviteCode from "../../components/account/InviteCode";
+import RolePills from "../../components/account/RolePills";
 import Avatar from "../../components/common/Avatar";
 import IconLine from "../../components/common/IconLine";
 import ListRow from "../../components/common/ListRow";
 import Page from "../../components/common/Page";
 import Panel from "../../components/common/Panel";
-import Pill from "../../components/common/Pill";
 import Row from "../../components/common/Row";
 import RowPanel from "../../components/common/RowPanel";
 import TopBar from "../../components/common/TopBar";
@@ -30,8 +29,7 @@ export default function AccountScreen({ navigation }) {
             <IconLine icon="mail-outline" text={user.email} />
             <IconLine icon="business-outline" text={user.firmName} />
             <Row gap={6} wrap style={styles.roles}>
-              <Pill label={roleLabels[user.role]} tone="blue" />
-              {user.role === "admin" && user.isAttorney && <Pill label={roleLabels.attorney} tone="blue" />}
+              <RolePills member={user} />
             </Row>
           </View>
         </Row>
@@ -40,8 +38,10 @@ export default function AccountScreen({ navigation }) {
         <ListRow icon="person-outline" title="Edit profile" onPress={opening("YourProfile")} />
         <ListRow icon="key-outline" title="Change password" onPress={opening("ChangePassword")} />
         <ListRow icon="cloud-upload-outline" title="Unsent changes" onPress={opening("UnsentChanges")} />
+        {may(user, "manageFirm") && (
+          <ListRow icon="settings-outline" title="Firm settings" onPress={opening("FirmSettings")} />
+        )}
       </RowPanel>
-      {may(user, "manageMembers") && <InviteCode />}
       <RowPanel>
         <ListRow
           icon="log-out-outline"

@@ -1,0 +1,21 @@
+import { lazy } from "react";
+
+/** The rows of Firm settings, each with the screen that it opens. Their paths follow /account/firm. */
+export const firmSettings = [
+  {
+    name: "Members",
+    title: "Members and roles",
+    subtitle: "Invite colleagues and set what they may do",
+    icon: "people-outline",
+    path: "members",
+    component: lazy(() => import("./MembersScreen")),
+  },
+  {
+    name: "Connections",
+    title: "Connections",
+    subtitle: "Credit reports, court filing and your other tools",
+    icon: "link-outline",
+    path: "connections",
+    component: lazy(() => import("./ConnectionsScreen")),
+  },
+];

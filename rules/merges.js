@@ -48,7 +48,8 @@ export function compareEdit({ base, patch }, theirValues) {
 
 /** Their text followed by mine, without repeating the part that we both started from. */
 export function keepBothTexts({ from, to, theirs }) {
-  const bothAppended = from && to?.startsWith(from) && theirs?.startsWith(from);
-  const mine = bothAppended ? to.slice(from.length).trimStart() : to;
-  return [theirs, mine].filter(Boolean).join("\n\n");
+  if (!to || theirs?.startsWith(to)) return theirs;
+  if (!theirs || to.startsWith(theirs)) return to;
+  const bothAppended = from && to.startsWith(from) && theirs.startsWith(from);
+  return `${theirs}\n\n${bothAppended ? to.slice(from.length).trimStart() : to}`;
 }

@@ -4,7 +4,10 @@ export const isMap = (value) => typeof value === "object" && value !== null && !
 
 export const isEmpty = (map) => Object.keys(map).length === 0;
 
-export const valueAt = (values, path) => path.reduce((inner, key) => inner?.[key], values) ?? null;
+// Keys come from requests, so one such as "__proto__" must never reach what objects inherit.
+const own = (map, key) => (Object.hasOwn(map ?? {}, key) ? map[key] : undefined);
+
+export const valueAt = (values, path) => path.reduce(own, values) ?? null;
 
 export function applyPatch(target, patch) {
   if (!isMap(patch)) return patch;
@@ -23,7 +26,7 @@ export function listChanges(from = null, to = null, path = []) {
   if (from === to) return [];
   if (isMap(from) && isMap(to)) {
     const keys = new Set([...Object.keys(from), ...Object.keys(to)]);
-    return [...keys].flatMap((key) => listChanges(from[key], to[key], [...path, key]));
+    return [...keys].flatMap((key) => listChanges(own(from, key), own(to, key), [...path, key]));
   }
   const same = (holdsNothing(from) && holdsNothing(to)) || JSON.stringify(from) === JSON.stringify(to);
   return same ? [] : [{ path, from, to }];
@@ -32,10 +35,12 @@ export function listChanges(from = null, to = null, path = []) {
 export const sameValue = (a, b) => listChanges(a, b).length === 0;
 
 export function patchOf(changes) {
+  const put = (map, key, value) =>
+    Object.defineProperty(map, key, { value, enumerable: true, writable: true, configurable: true })[key];
   const patch = {};
   for (const { path, to } of changes) {
-    const parent = path.slice(0, -1).reduce((inner, key) => (inner[key] ??= {}), patch);
-    parent[path.at(-1)] = to;
+    const parent = path.slice(0, -1).reduce((inner, key) => own(inner, key) ?? put(inner, key, {}), patch);
+    put(parent, path.at(-1), to);
   }
   return patch;
 }

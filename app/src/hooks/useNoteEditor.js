@@ -19,7 +19,7 @@ export function useNoteEditor({ caseId, date, note }) {
     };
   }, [writer]);
 
-  useEffect(() => writer.offer(note), [writer, note]);
+  useEffect(() => writer.offer({ date, note }), [writer, date, note]);
 
   return { ...state, type: writer.type, save: writer.save, setFocused: writer.setFocused };
 }

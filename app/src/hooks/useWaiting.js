@@ -1,8 +1,6 @@
+import { touches } from "../sync/entries";
 import { useLasting } from "./useLasting";
 import { useSynced } from "./useSynced";
-
-const touches = (patch, path) =>
-  path.reduce((inner, key) => (inner === null ? null : inner?.[key]), patch) !== undefined;
 
 /** Whether a record, or the value at a `path` in it, has an edit that is taking a while to reach the server. */
 export function useWaiting(kind, id, path = []) {

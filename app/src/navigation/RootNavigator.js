@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { SessionContext } from "../hooks/useSession";
 import ChooseFirmScreen from "../screens/auth/ChooseFirmScreen";
 import { keepAppOffline } from "../services/host";
-import { showFailure } from "../services/questions";
+import { questionStore, showFailure } from "../services/questions";
 import { restoreSession, sessionStore } from "../services/session";
 import { useStore } from "../utils/store";
 import FirmNavigator from "./FirmNavigator";
@@ -26,6 +26,10 @@ export default function RootNavigator() {
     restoreSession().catch(() => showFailure(NO_STORAGE));
     keepAppOffline();
   }, []);
+
+  // An open question can name clients, so it goes with the session that asked it.
+  const { workspace } = session;
+  useEffect(() => workspace && (() => questionStore.get()?.answer()), [workspace]);
 
   return (
     <SessionContext value={session}>

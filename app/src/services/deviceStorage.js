@@ -14,7 +14,8 @@ async function loadKey() {
 }
 
 let loadedKey;
-const storageKey = () => (loadedKey ??= loadKey());
+// The secure store can refuse for a while, such as before the phone's first unlock.
+const storageKey = () => (loadedKey = loadedKey?.catch(loadKey) ?? loadKey());
 
 /** On a phone, every stored value is encrypted with a key that lives in the secure store. */
 export const deviceStorage = {

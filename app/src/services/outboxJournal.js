@@ -1,40 +1,60 @@
-import { clear, createStore, entries, get, promisifyRequest } from "idb-keyval";
+import { createStore, delMany, entries, get, keys as keysIn, promisifyRequest } from "idb-keyval";
+import { readAll, storageUnder } from "../sync/storedValues";
 
 // In a browser AsyncStorage is localStorage, which reaches other tabs and the disk up to seconds late. So each
-// write to the outbox is also committed to a journal in IndexedDB, which has the last word after a crash or
-// another tab's write. A removed key stays marked in it until the removal has surely arrived everywhere.
+// write to the outbox or to a draft is also committed to a journal in IndexedDB, which has the last word after a
+// crash or another tab's write. A removed key stays marked in it until the removal has surely arrived everywhere.
 
+const DRAFTS = "drafts/";
 const LAST_WRITE = "last-write";
 const SURELY_ARRIVED = 10 * 60_000;
 
 const inOutbox = (key) => key.startsWith("outbox/");
+const isJournalled = (key) => inOutbox(key) || key.startsWith(DRAFTS);
 const journalOf = (scope) => createStore(scope, "outbox");
 
-export const forgetJournal = (scope) => clear(journalOf(scope));
+export async function forgetJournal(scope, prefix = "") {
+  const journal = journalOf(scope);
+  await delMany(
+    (await keysIn(journal)).filter((key) => key.startsWith(prefix)),
+    journal,
+  );
+}
 
 export function journalledStorage(scope, plain) {
   const journal = journalOf(scope);
   let journalled = new Map();
-  let lastWrite;
+  let lastWrite = null;
 
   async function commit(pairs) {
-    const write = crypto.randomUUID();
+    // Only the outbox is written under the lock, and only its writes make other tabs read again.
+    const write = pairs.some(([key]) => inOutbox(key)) && crypto.randomUUID();
     await journal("readwrite", (store) => {
-      for (const [key, value] of [...pairs, [LAST_WRITE, write]]) store.put(value, key);
+      for (const [key, value] of pairs) store.put(value, key);
+      if (write) store.put(write, LAST_WRITE);
       return promisifyRequest(store.transaction);
     });
     for (const [key, value] of pairs) journalled.set(key, value);
-    lastWrite = write;
+    if (write) lastWrite = write;
+  }
+
+  /** The last key typed before a page closes may reach localStorage only. */
+  async function yieldToNewerDrafts() {
+    for (const { key, value } of await readAll(storageUnder(plain, DRAFTS))) {
+      const { writtenAt, removedAt } = journalled.get(DRAFTS + key) ?? {};
+      if (value?.keptAt >= (writtenAt ?? removedAt)) journalled.delete(DRAFTS + key);
+    }
   }
 
   async function readJournal() {
-    journalled = new Map((await entries(journal)).filter(([key]) => inOutbox(key)));
+    journalled = new Map((await entries(journal)).filter(([key]) => isJournalled(key)));
+    await yieldToNewerDrafts();
     const longGone = [...journalled.keys()].filter(
       (key) => Date.now() - journalled.get(key).removedAt > SURELY_ARRIVED,
     );
     if (!longGone.length) return;
     await plain.remove(longGone);
-    await journal("readwrite", (store) => longGone.forEach((key) => store.delete(key)));
+    await delMany(longGone, journal);
   }
 
   const storage = {
@@ -44,16 +64,17 @@ export function journalledStorage(scope, plain) {
     },
     get: async (key) => journalled.get(key)?.text ?? plain.get(key),
     async set(key, text) {
+      if (!isJournalled(key)) return plain.set(key, text);
+      const former = await plain.get(key);
       await plain.set(key, text);
-      if (!inOutbox(key)) return;
-      await commit([[key, { text }]]).catch(async (error) => {
-        if (!journalled.has(key)) await plain.remove([key]);
+      return commit([[key, { text, writtenAt: Date.now() }]]).catch(async (error) => {
+        await (former === null ? plain.remove([key]) : plain.set(key, former));
         throw error;
       });
     },
     async remove(keys) {
-      if (keys.some(inOutbox))
-        await commit(keys.filter(inOutbox).map((key) => [key, { removedAt: Date.now() }]));
+      if (keys.some(isJournalled))
+        await commit(keys.filter(isJournalled).map((key) => [key, { removedAt: Date.now() }]));
       await plain.remove(keys);
     },
   };

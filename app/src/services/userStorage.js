@@ -18,7 +18,10 @@ const removeUnder = async (prefix) => deviceStorage.remove(await deviceStorage.k
 /** Removes what the server can give again. */
 export const wipeCache = (scope) => removeUnder(`${scope}cache/`);
 
-export const wipeDrafts = (scope) => removeUnder(`${scope}drafts/`);
+export async function wipeDrafts(scope) {
+  await forgetSharedCopy(scope, "drafts/");
+  await removeUnder(`${scope}drafts/`);
+}
 
 export async function wipeEverything(scope) {
   await wipeCache(scope);

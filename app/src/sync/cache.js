@@ -3,6 +3,8 @@ import { recordKey, syncedKinds } from "./syncedKinds.js";
 
 const SUMMARY = "summary";
 
+const placeOf = (kind, record) => [syncedKinds[kind].groupOf(record), recordKey(kind, record.id)];
+
 const isNewer = (record, kept) =>
   record.version > kept.version || (record.version === kept.version && record.updatedAt > kept.updatedAt);
 
@@ -26,7 +28,7 @@ export function createCache({ shelf, onChange }) {
     const record = records[kind].get(id);
     records[kind].delete(id);
     stamp(kind, id);
-    return record && shelf.remove(syncedKinds[kind].groupOf(record), recordKey(kind, id));
+    return record && shelf.remove(...placeOf(kind, record));
   }
 
   const all = (kind) => [...records[kind].values()];
@@ -43,6 +45,15 @@ export function createCache({ shelf, onChange }) {
     ofCase,
     drop,
     get: (kind, id) => records[kind].get(id),
+    /** Cases that are not here though records in their group are, as after a crash or a late reply. */
+    missingCaseIds() {
+      const ids = Object.values(syncedKinds).flatMap(({ name, caseIdOf, groupOf }) =>
+        all(name)
+          .filter((record) => groupOf(record) === caseIdOf(record))
+          .map(caseIdOf),
+      );
+      return [...new Set(ids)].filter((id) => id && !records.case.has(id));
+    },
     summary: (key) => summaries.get(key)?.value,
     now: () => ++moment,
     changedSince: (kind, id, then) => changedAt.get(recordKey(kind, id)) > then,
@@ -55,8 +66,18 @@ export function createCache({ shelf, onChange }) {
         records[kind].set(record.id, record);
         stamp(kind, record.id);
       }
-      const place = [syncedKinds[kind].groupOf(record), recordKey(kind, record.id)];
+      const place = placeOf(kind, record);
       return isNews || !shelf.has(...place) ? shelf.put(...place, isNews ? record : kept) : undefined;
+    },
+
+    /** Stores a record again that was dropped to make room and is still in memory. */
+    keep(kind, id) {
+      const record = records[kind].get(id);
+      if (!record) return;
+      const [group, name] = placeOf(kind, record);
+      if (shelf.has(group, name)) return;
+      shelf.use(group);
+      shelf.put(group, name, record);
     },
 
     /** A summary without a group is kept in memory only. A stored one vouches that its group is whole. */
@@ -77,12 +98,15 @@ export function createCache({ shelf, onChange }) {
       return shelf.removeGroup(caseId);
     },
 
-    async load() {
+    /** A copy from before my own last write is no better than a damaged one: an edit of it would undo that write. */
+    async load(versionReached) {
       const damagedGroups = new Set();
       for (const { group, name, value } of await shelf.load()) {
         const [kind] = name.split("/");
+        const isRecord = records[kind] && name === recordKey(kind, value?.id);
         if (kind === SUMMARY && isMap(value)) summaries.set(name.slice(SUMMARY.length + 1), { group, value });
-        else if (records[kind] && name === recordKey(kind, value?.id)) records[kind].set(value.id, value);
+        else if (isRecord && value.version >= versionReached(kind, value.id))
+          records[kind].set(value.id, value);
         else {
           damagedGroups.add(group);
           shelf.remove(group, name);

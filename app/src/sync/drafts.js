@@ -4,11 +4,12 @@ import { readAll } from "./storedValues.js";
 const DRAFT_FORMAT = 1;
 
 /** Typing that was not saved yet, kept by the form's name: `{ recordId, opened, typed }`. */
-export function createDrafts(storage) {
+export function createDrafts({ storage, clock, onRemoved }) {
   const drafts = new Map();
   const inTurn = pLimit(1);
+  let isClosed = false;
   // A draft is a courtesy. When storage refuses it, Save is where the person is told.
-  const store = (work) => inTurn(work).catch(() => {});
+  const store = (work) => inTurn(() => isClosed || work()).catch(() => {});
 
   return {
     get: (name) => drafts.get(name),
@@ -18,11 +19,20 @@ export function createDrafts(storage) {
       drafts.set(name, draft);
       return store(
         () =>
-          drafts.get(name) === draft && storage.set(name, JSON.stringify({ format: DRAFT_FORMAT, ...draft })),
+          drafts.get(name) === draft &&
+          storage.set(name, JSON.stringify({ format: DRAFT_FORMAT, ...draft, keptAt: clock.now() })),
       );
     },
 
-    remove: (name) => drafts.delete(name) && store(() => storage.remove([name])),
+    async remove(name) {
+      if (!drafts.delete(name)) return;
+      onRemoved(name);
+      await store(() => storage.remove([name]));
+    },
+
+    /** For a draft that another tab has saved or discarded. */
+    forget: (name) => drafts.delete(name),
+    close: () => inTurn(() => (isClosed = true)),
 
     async load() {
       for (const { key, value } of await readAll(storage))

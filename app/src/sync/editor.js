@@ -36,7 +36,7 @@ export function createEditor({ outbox, views, clock, currentUser, readOnly, onSa
     await outbox.add(edit).catch((cause) => {
       throw new Error(NOT_STORED, { cause });
     });
-    onSaved();
+    onSaved(edit);
     return saved;
   }
 

@@ -1,6 +1,16 @@
 import pLimit from "p-limit";
+import { keepBothTexts } from "../../../rules/merges.js";
 
 const TYPING_PAUSE = 700;
+
+/** Where a draft leaves off. Nobody is asked before it is saved, so it may add to a newer text but not replace it. */
+function resume({ opened, typed }, current) {
+  if (!current || current.text === opened?.text) return { opened, text: typed.text };
+  return {
+    opened: current,
+    text: keepBothTexts({ from: opened?.text, to: typed.text, theirs: current.text }),
+  };
+}
 
 /**
  * Saves my note for a day as it is typed. Every key goes to a draft at once and to the outbox after a pause.
@@ -10,15 +20,17 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
   const draftName = `note/today/${caseId}`;
   const draft = workspace.drafts.get(draftName);
   const inTurn = pLimit(1);
-  // A crash between a save and the removal of its draft must not make a second note.
-  let opened = draft ? (draft.opened ?? workspace.get("note", draft.recordId)) : note;
+  const start = draft
+    ? resume(draft, workspace.get("note", draft.recordId))
+    : { opened: note, text: note?.text };
+  let { opened } = start;
   let noteDate = draft?.typed.date ?? date;
   let state = {
-    text: draft?.typed.text ?? note?.text ?? "",
+    text: start.text ?? "",
     noteId: draft?.recordId ?? note?.id ?? workspace.newId(),
     isSaved: !draft,
   };
-  let latest = note;
+  let today = { date, note };
   let isFocused = false;
   let timer;
   let listener;
@@ -36,8 +48,7 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     });
 
   function show(record) {
-    [opened, noteDate] = [record, date];
-    workspace.drafts.remove(draftName);
+    [opened, noteDate] = [record, record?.date ?? today.date];
     change({
       text: record?.text ?? "",
       noteId: record?.id ?? workspace.newId(),
@@ -46,9 +57,15 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     });
   }
 
+  function showTodaysIfIdle() {
+    if (!state.isSaved || isFocused) return;
+    const record = workspace.get("note", today.note?.id ?? state.noteId);
+    show(record?.date === today.date ? record : undefined);
+  }
+
   async function saveNow() {
     const { text, noteId, isSaved } = state;
-    if (isSaved) return;
+    if (isSaved) return showTodaysIfIdle();
     try {
       if (opened) opened = await workspace.update("note", opened, { text });
       else if (text.trim()) opened = await workspace.create("note", noteId, { caseId, date: noteDate, text });
@@ -57,8 +74,8 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     }
     if (state.text !== text) return keepDraft();
     workspace.drafts.remove(draftName);
-    // What was restored from an earlier day now stands in that day's note.
-    return noteDate === date ? change({ isSaved: true, error: undefined }) : show(latest);
+    change({ isSaved: true, error: undefined });
+    return showTodaysIfIdle();
   }
 
   function save() {
@@ -82,11 +99,10 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
       if (!focused) save();
     },
 
-    /** Tells the writer how the day's note now stands, if there is one. */
-    offer(record) {
-      if (record === latest) return;
-      latest = record;
-      if (state.isSaved && !isFocused) show(record);
+    /** Tells the writer the `date` and how that day's `note` now stands, if there is one. */
+    offer(latest) {
+      today = latest;
+      showTodaysIfIdle();
     },
 
     start(onChange) {

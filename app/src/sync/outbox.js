@@ -1,4 +1,4 @@
-import { cancelOut, ENTRY_FORMAT, isConflict, mergeEntries } from "./entries.js";
+import { cancelOut, ENTRY_FORMAT, isRefused, leavesOut, mergeEntries } from "./entries.js";
 import { createOutboxStore } from "./outboxStore.js";
 import { syncedKinds } from "./syncedKinds.js";
 
@@ -10,9 +10,11 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
   const { entries, entriesFor, unreadable } = store;
   const siblingsOf = (entry) => entriesFor(entry.kind, entry.recordId);
   let isBehind = true;
+  let isClosed = false;
 
   const exclusively = (work) =>
     tabs.exclusive(async ({ changedElsewhere }) => {
+      if (isClosed) throw new Error("The outbox is closed.");
       isBehind ||= changedElsewhere;
       if (isBehind) await store.load();
       isBehind = false;
@@ -49,7 +51,7 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
   function add(edit) {
     const waiting = siblingsOf(edit);
     const [first, last] = [waiting[0], waiting.at(-1)];
-    if (first?.refusal && !isConflict(first)) {
+    if (first && isRefused(first)) {
       // Saving a refused record again is how its author corrects it.
       const corrected = mergeEntries([...waiting, edit]);
       return cancelOut(first, corrected) ? drop(waiting) : enqueue(corrected, waiting);
@@ -61,7 +63,7 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
       syncedKinds[edit.kind].absorbs(last, edit)
     ) {
       const merged = mergeEntries([last, edit]);
-      return cancelOut(last, merged) ? drop([last]) : store.write(merged);
+      if (!leavesOut(merged, edit)) return cancelOut(last, merged) ? drop([last]) : store.write(merged);
     }
     return enqueue(edit);
   }
@@ -70,7 +72,10 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
     const { format, id, order, kind, recordId, baseVersion, replaces = [] } = entry;
     const earlier = store.receiptsFor(entry);
     const run = earlier.at(-1)?.versions;
-    const versions = { from: run?.to === baseVersion ? run.from : baseVersion, to: version ?? baseVersion };
+    const versions = {
+      from: run?.to === baseVersion ? run.from : baseVersion,
+      to: version ?? baseVersion + 1,
+    };
     return store.write({
       format,
       id,
@@ -87,6 +92,10 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
     entriesFor,
     unreadable,
     catchUp: () => exclusively(() => {}),
+    /** Finishes what was asked so far and takes nothing more, so that a wipe leaves nothing behind. */
+    close: () => exclusively(() => (isClosed = true)).catch(() => (isClosed = true)),
+    /** The version that this device's last accepted write gave a record. */
+    versionReached: (kind, recordId) => store.receiptsFor({ kind, recordId }).at(-1)?.versions.to ?? 0,
     add: (edit) => exclusively(() => add(edit)),
     settle: (entry, version) => ifStillFirst(entry, (current) => settle(current, version)),
     park: (entry, refusal) => ifStillFirst(entry, (current) => store.write({ ...current, refusal })),

@@ -18,7 +18,7 @@ export function createReader({ cache, connection, onChange }) {
   const states = new Map();
   let stopped = false;
 
-  /** Returns false when newer knowledge kept part of the reply out. */
+  /** Returns false when newer knowledge kept part of the reply out, or part of it is still to be looked up. */
   function apply(read, reply, askedAt) {
     const received = new Set();
     let isWhole = true;
@@ -30,8 +30,8 @@ export function createReader({ cache, connection, onChange }) {
     }
     for (const [kind, record] of read.expected?.(cache, reply) ?? []) {
       if (received.has(recordKey(kind, record.id))) continue;
-      if (cache.changedSince(kind, record.id, askedAt)) isWhole = false;
-      else if (read.recheck) refresh(read.recheck(record));
+      if (read.recheck) refresh(read.recheck(record));
+      if (read.recheck || cache.changedSince(kind, record.id, askedAt)) isWhole = false;
       else cache.drop(kind, record.id);
     }
     cache.putSummary(read, read.summarise?.(reply) ?? {});

@@ -33,7 +33,7 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
   async function evict(group) {
     // Last in, first out, so that a group that is half removed no longer claims to be whole.
     const names = [...group.sizes.keys()].reverse();
-    groups.delete(group.name);
+    group.isPartial = true;
     for (const name of names) account(group, name);
     onEvict(group.name);
     await storage.remove(names.map((name) => `${group.name}/${name}`));
@@ -42,7 +42,9 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
   /** Frees a tenth of the budget if it can, and tells whether it freed anything. */
   async function makeRoom(sparedGroup) {
     const needed = neededGroups();
-    const spare = [...groups.values()].filter(({ name }) => name !== sparedGroup && !needed.has(name));
+    const spare = [...groups.values()].filter(
+      ({ name, sizes }) => sizes.size > 0 && name !== sparedGroup && !needed.has(name),
+    );
     const target = size - budget / 10;
     for (const group of spare.sort((a, b) => a.lastUse - b.lastUse)) {
       if (size > target) await evict(group);
@@ -69,6 +71,7 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
       await storage.set(`${groupName}/${name}`, text);
     }, groupName);
     account(groupNamed(groupName), name, text);
+    if (size > budget) await makeRoom(groupName);
   }
 
   const has = (groupName, name) => groups.get(groupName)?.sizes.has(name) ?? false;
@@ -97,7 +100,9 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
     close: () => inTurn(() => (isClosed = true)),
 
     use(groupName) {
-      Object.assign(groupNamed(groupName), { lastUse: ++uses, isPartial: false });
+      groupNamed(groupName).lastUse = ++uses;
+      // In its turn, so that a summary which is still waiting cannot vouch for records that did not fit.
+      inTurn(() => (groupNamed(groupName).isPartial = false));
       put(groupName, LAST_USE, uses);
     },
 

@@ -1,3 +1,4 @@
+import { isRefused } from "./entries.js";
 import { recordKey, syncedKinds } from "./syncedKinds.js";
 
 function overlay(kind, record, entries, user) {
@@ -16,6 +17,8 @@ function overlay(kind, record, entries, user) {
   return {
     ...entries.reduce((shown, { patch }) => kind.withPatch(shown, patch), start),
     version: first.baseVersion,
+    // Its correction is sent in the refused edit's place, so it is judged against what the server holds.
+    ...(isRefused(first) && { serverCopy: record ?? null }),
   };
 }
 

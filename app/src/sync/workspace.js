@@ -54,7 +54,11 @@ export async function openWorkspace({
   const aheadOfCache = { ...storage, set: (key, text) => shelf.withRoom(() => storage.set(key, text)) };
   const cache = createCache({ shelf, onChange });
   const outbox = createOutbox({ storage: storageUnder(aheadOfCache, "outbox/"), tabs, newId, onChange });
-  const drafts = createDrafts(storageUnder(aheadOfCache, "drafts/"));
+  const drafts = createDrafts({
+    storage: storageUnder(aheadOfCache, "drafts/"),
+    clock,
+    onRemoved: (name) => tabs.announce({ draftRemoved: name }),
+  });
   const views = createViews({ cache, outbox, currentUser });
   const connection = createConnection({ api, clock, onChange, onReconnect: () => sender.retryNow() });
   const reader = createReader({ cache, connection, onChange });
@@ -73,29 +77,38 @@ export async function openWorkspace({
   }
   const sender = createSender({ outbox, connection, tabs, clock, onServerCopy, onChange });
 
-  function onSaved() {
+  function showAndSend() {
     changes.emit();
     sender.wake();
+  }
+
+  function onSaved({ kind, recordId, caseId }) {
+    cache.keep("case", caseId);
+    cache.keep(kind, recordId);
+    showAndSend();
   }
 
   function onDecided(recordIds) {
     tabs.announce({ decided: recordIds });
     decided.emit(recordIds);
-    onSaved();
+    showAndSend();
   }
 
-  await Promise.all([cache.load(), outbox.catchUp(), drafts.load()]);
+  await outbox.catchUp();
+  await Promise.all([cache.load(outbox.versionReached), drafts.load()]);
   await outbox.tidy(drafts.isFor);
 
   const catchUp = () => outbox.catchUp().then(sender.wake, () => {});
   const catchUpSoon = gathered(catchUp, CATCH_UP_DELAY, clock);
   const stopListening = tabs.listen((news) => {
     if (news.copy) keepServerCopy(news.copy);
-    if (news.decided) catchUp().then(() => decided.emit(news.decided));
+    if (news.draftRemoved) drafts.forget(news.draftRemoved);
+    else if (news.decided) catchUp().then(() => decided.emit(news.decided));
     else catchUpSoon();
   });
   if (readOnly) connection.stop();
-  sender.wake();
+  // Another tab may have saved while this one was loading.
+  await catchUp();
 
   return {
     ...createEditor({ outbox, views, clock, currentUser, readOnly, onSaved }),
@@ -131,7 +144,7 @@ export async function openWorkspace({
     async close() {
       stopListening();
       for (const part of [sender, reader, connection]) part.stop();
-      await shelf.close();
+      await Promise.all([outbox, drafts, shelf].map((part) => part.close()));
     },
   };
 }

@@ -26,6 +26,8 @@ export async function confirmSignOut({ outbox }) {
         icon: "log-out-outline",
         action: "Sign out",
       });
+  if (!choice) return;
   // Another tab may have saved something while the question was open.
-  if (choice) await signOut({ keepUnsent: choice !== "discard" && outbox.entries().length > 0 });
+  await outbox.catchUp();
+  await signOut({ keepUnsent: choice !== "discard" && outbox.entries().length > 0 });
 }

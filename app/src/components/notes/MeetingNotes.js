@@ -4,7 +4,7 @@ import { compareText, countOf } from "../../../../rules/text";
 import { colors } from "../../constants/theme";
 import { useCaseDashboard, useOpenCase } from "../../hooks/useOpenCase";
 import { useUser, useWorkspace } from "../../hooks/useSession";
-import { useRecords } from "../../hooks/useSynced";
+import { useRecords, useSynced } from "../../hooks/useSynced";
 import Panel from "../common/Panel";
 import TextLink from "../common/TextLink";
 import Words from "../common/Words";
@@ -23,7 +23,8 @@ export default function MeetingNotes() {
   const { readOnly } = useWorkspace();
   const user = useUser();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const today = calendarDateOf();
+  // A case can stay open overnight.
+  const today = useSynced(() => calendarDateOf());
   const notes = [...useRecords("note", caseId)].sort(newestFirst);
   const isMine = (note) => !readOnly && note.authorId === user.id;
   const todays = notes.find((note) => isMine(note) && note.date === today);
@@ -34,7 +35,7 @@ export default function MeetingNotes() {
       {readOnly ? (
         <Words weight="bold">Meeting notes</Words>
       ) : (
-        <TodaysNote key={today} caseId={caseId} date={today} note={todays} />
+        <TodaysNote caseId={caseId} date={today} note={todays} />
       )}
       {readOnly && isWhole && !others.length && <Words color={colors.muted}>No notes yet.</Words>}
       {others.slice(0, shown).map((note) => (

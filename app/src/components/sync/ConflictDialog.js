@@ -20,8 +20,9 @@ export default function ConflictDialog({ entries, onLater }) {
   const user = useUser();
   const [picks, setPicks] = useState({});
   const [failure, setFailure] = useState();
-  const { kind, edit, theirs, clashes, onlyMine, onlyTheirs } = conflictIn(entries);
+  const { kind, edit, theirs, onlyMine, onlyTheirs, ...conflict } = conflictIn(entries);
   const describe = (changes) => describeChanges(kind, changes, theirs);
+  const clashes = conflict.clashes.filter((clash) => describe([clash]).length > 0);
 
   const wasMe = theirs.updatedByName === user.displayName;
   const theirName = wasMe ? "The other device's" : `${theirs.updatedByName.split(" ")[0]}'s`;

@@ -49,7 +49,9 @@ export const casePageRead = (filters, previous) => ({
     const listed = findCases(cache.all("case"), filters);
     const placeAfter = (id) => listed.findIndex((record) => record.id === id) + 1;
     const start = previous ? placeAfter(previous.lastId) || listed.length : 0;
-    return asCases(listed.slice(start, next ? placeAfter(items.at(-1).id) : undefined));
+    const onPage = listed.slice(start, next ? placeAfter(items.at(-1).id) : undefined);
+    // Nothing else would ever learn that the case of a stray record is gone.
+    return asCases([...onPage, ...cache.missingCaseIds().map((id) => ({ id }))]);
   },
   // It may only have changed so that it no longer fits the filters.
   recheck: ({ id }) => caseRead(id),

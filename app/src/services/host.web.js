@@ -1,3 +1,8 @@
+import { InteractionManager } from "react-native";
+
+// Without a deadline a long list draws more rows only when the browser reports idle time, which can fail to come.
+InteractionManager.setDeadline(50);
+
 export const defaultServer = window.location.origin;
 
 export const canChooseServer = false;

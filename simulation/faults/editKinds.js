@@ -1,0 +1,19 @@
+import { aCase } from "../../server/test/testServer.js";
+
+/**
+ * What people edit in the simulation. A new kind of record needs only a row:
+ * - `kind`: its name in rules/records/recordKinds.js.
+ * - `paths`: text fields in it, nested if need be. Each edit writes a mark that is used nowhere else into one.
+ * - `newValues(caseId)`: what else a new one needs. Left out for a kind that is never created.
+ * - `idsIn(caseId)`: for a kind that is never created, the ids that a case has from the start.
+ * - `canDelete`: whether a delete can be queued.
+ */
+export const editKinds = [
+  { kind: "case", paths: [["debtorName"], ["trustee"], ["caseNumber"]], newValues: () => aCase() },
+  {
+    kind: "note",
+    paths: [["text"]],
+    newValues: (caseId) => ({ caseId, date: "2027-01-07" }),
+    canDelete: true,
+  },
+];

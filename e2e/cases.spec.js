@@ -101,3 +101,49 @@ test("check 12: the second of two devices to save sees Changed elsewhere", async
     .poll(() => firm.staff.get(`/cases/${id}`))
     .toMatchObject({ trustee: "R. Castellano", chapter: 13, version: 3 });
 });
+
+test("the list loads more as it is scrolled, and a search finds what is not loaded", async ({
+  firm,
+  openApp,
+}) => {
+  await firm.staff.post("/cases", aCase({ debtorName: "Thúy Nguyễn", chapter: 13 }));
+  await firm.staff.post("/cases", aCase({ debtorName: "Olive Oldest" }));
+  await Promise.all(
+    Array.from({ length: 110 }, (_, place) =>
+      firm.staff.post("/cases", aCase({ debtorName: `Client ${place}` })),
+    ),
+  );
+  const page = await openApp(firm.attorney, "/cases");
+  const tiles = page.getByRole("button", { name: /Chapter \d/ });
+
+  await page.getByRole("searchbox").fill("nguyen th");
+  await expect(tiles).toHaveText([/Thúy Nguyễn/]);
+  await choose(page, "Filter by chapter", "Ch. 7");
+  await button(page, "Show all cases").click();
+
+  await tiles.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(button(page, /Olive Oldest/)).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+});
+
+test("an attorney closes, reopens and deletes a case", async ({ firm, sampleCase, openApp }) => {
+  const page = await openApp(firm.attorney, sampleCase.path);
+  await button(page, "Close case").click();
+  await button(dialog(page, "Close this case?"), "Close case").click();
+  await expect.poll(sampleCase.read).toMatchObject({ status: "closed" });
+  await button(page, "Reopen case").click();
+  await button(page, "Reopen").click();
+  await expect.poll(sampleCase.read).toMatchObject({ status: "draft", version: 3 });
+
+  await button(page, "Delete case").click();
+  const confirmation = textbox(page, "Type the debtor's name to confirm");
+  await confirmation.fill("Dana");
+  await button(page, "Delete for good").click();
+  await expect(shown(page, "That is not this debtor's name.")).toBeVisible();
+  await confirmation.fill("dana whitfield");
+  await button(page, "Delete for good").click();
+  await expect(button(page, "Create a case")).toBeVisible();
+  expect((await firm.staff.get("/cases")).items).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, configure, fireEventAsync, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { createMemoryApi } from "../../dev/memoryApi/createMemoryApi";
 import { seedMembers } from "../../dev/sampleFirm/seedMembers";
 import Quittance from "../App";
@@ -30,6 +31,13 @@ export const press = async (name, role = "button") =>
 
 export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+export async function choose(label, option) {
+  // A dropdown opens once it has measured its button.
+  View.prototype.measure.mockImplementation((report) => report(0, 0, 320, 48, 16, 120));
+  await press(label, "combobox");
+  await press(option);
+}
 
 export const setReachable = (isReachable) =>
   act(async () => {

@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { startTestServer } from "../../server/test/testServer.js";
+import { aCase, startTestServer } from "../../server/test/testServer.js";
 import { launchOptions, NO_CHROMIUM } from "./findChromium.js";
 import { signedInState } from "./signedInState.js";
 
@@ -52,6 +52,13 @@ export const test = base.extend({
     { scope: "worker" },
   ],
   firm: async ({ server }, use) => use(await server.newFirm()),
+  /** Dana Whitfield's case: its `id`, its `path` in both app and API, and ways to ask the server about it. */
+  async sampleCase({ firm: { admin } }, use) {
+    const { id } = await admin.post("/cases", aCase());
+    const path = `/cases/${id}`;
+    const notes = async () => (await admin.get(`/notes?caseId=${id}`)).items.map(({ text }) => text);
+    await use({ id, path, notes, read: () => admin.get(path) });
+  },
   ...(launchOptions.executablePath ? withBrowser : withoutBrowser),
 });
 

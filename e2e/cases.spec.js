@@ -61,6 +61,7 @@ test("check 7: an edit made offline survives a reload and syncs on reconnect", a
   await textbox(page, "Trustee").fill("R. Castellano");
   await button(page, "Save changes").click();
   await expect(shown(page, "Saved")).toBeVisible();
+  await expect(page).toHaveURL(`/cases/${before.id}`);
   await page.reload();
   await expect(shown(page, "R. Castellano")).toBeVisible();
   await expect(shown(page, "Waiting")).toBeVisible();

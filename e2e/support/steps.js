@@ -29,6 +29,8 @@ export async function changeTrustee(page, name) {
   await textbox(page, "Trustee").fill(name);
   await button(page, "Save changes").click();
   await expect(button(page, "Edit")).toBeVisible();
+  // The address follows a moment later, and a reload would reopen the form.
+  await expect(page).not.toHaveURL(/\/edit$/);
 }
 
 export async function writeNote(page, text) {

@@ -14,6 +14,10 @@ export const LAST_WORKFLOW_STEP = 4;
 const NEW_CASE = { status: "draft", workflowStep: 0, missingDocuments: 0 };
 const UNFILED = ["draft", "intake", "preparing", "ready"];
 
+/** A move that the server refused never happened, so its correction starts from the `serverCopy`. */
+const startOfMove = (current) =>
+  (current?.serverCopy === undefined ? current : current.serverCopy) ?? NEW_CASE;
+
 const isReadyToFile = (record) => record.workflowStep >= LAST_WORKFLOW_STEP && record.missingDocuments === 0;
 
 /** For each status: where a person may move a case to it from, and where each kind of happening does. */
@@ -35,14 +39,14 @@ export const automaticStatus = (record, happening) =>
 
 /** The permission that a move by hand needs, if any. `current` is null for a new case. */
 export function permissionToMove(current, to) {
-  const from = (current ?? NEW_CASE).status;
+  const from = startOfMove(current).status;
   if (to === from || !Object.keys(moves).includes(to)) return undefined;
   return from === "closed" ? "reopenCase" : moves[to].permission;
 }
 
 /** Why a case cannot be moved to a status by hand, or undefined when it can. */
 export function obstacleToMove(current, to) {
-  const record = current ?? NEW_CASE;
+  const record = startOfMove(current);
   const { status: from, statusBeforeClose } = record;
   if (to === from) return undefined;
   if (from === "closed") {
@@ -69,7 +73,7 @@ export const statusesOpenTo = (user, current) =>
 
 /** What a case must remember about a move by hand. */
 export function statusTrail(current, to) {
-  const { status: from, statusBeforeClose = null, filedByHand = false } = current ?? NEW_CASE;
+  const { status: from, statusBeforeClose = null, filedByHand = false } = startOfMove(current);
   if (to === from) return { statusBeforeClose, filedByHand };
   return {
     statusBeforeClose: to === "closed" ? from : null,

@@ -33,10 +33,10 @@ export default function Dropdown({
   const chosen = options.find((option) => option.value === value);
   const isSearchable = options.length > WORTH_SEARCHING;
 
-  // The library draws the props and children of these two on touchables of its own.
+  // The library draws the props and children of these two on touchables of its own, which drop `role` on a phone.
   const renderButton = (_item, isOpen) => (
     <View
-      role="combobox"
+      accessibilityRole="combobox"
       aria-label={label}
       aria-expanded={isOpen}
       accessibilityValue={{ text: chosen?.label }}
@@ -51,7 +51,7 @@ export default function Dropdown({
     </View>
   );
   const renderItem = (option) => (
-    <View role="button" style={[styles.option, option === chosen && styles.chosen]}>
+    <View accessibilityRole="button" style={[styles.option, option === chosen && styles.chosen]}>
       <Words weight={option === chosen ? "semibold" : "regular"} style={layout.fill}>
         {option.label}
       </Words>

@@ -1,8 +1,13 @@
 import { z } from "zod/v3";
 import { formatDate, formatTypedDate, parseTypedDate } from "../dates.js";
 import { cleanLine, cleanText, formatCount, inSentence } from "../text.js";
+import { identifierKinds } from "./identifierKinds.js";
+import { numberKinds } from "./numberKinds.js";
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+export const isRowId = (id) =>
+  typeof id === "string" && /^[\w-]{1,64}$/.test(id) && !(id in Object.prototype) && id !== "prototype";
 
 const saying = (message) => ({ errorMap: () => ({ message }) });
 
@@ -20,6 +25,11 @@ const textSchema = (clean, { label, min = 0, max = 120 }) =>
 const EMAIL_HINT = "Enter an e-mail address such as name@example.com.";
 const DATE_HINT = "Enter a real date, month first, such as 1/7/2027.";
 
+const trueOrFalse = {
+  schema: ({ label }) => z.boolean(saying(`${label} must be true or false.`)),
+  display: (value) => (value ? "Yes" : "No"),
+};
+
 /**
  * What each kind of field holds.
  * - `schema(field)` checks and tidies a stored value.
@@ -30,9 +40,14 @@ const DATE_HINT = "Enter a real date, month first, such as 1/7/2027.";
 export const valueKinds = {
   text: { schema: (field) => textSchema(cleanLine, field) },
   longText: { keepsSpaces: true, schema: (field) => textSchema(cleanText, field) },
-  flag: {
-    schema: ({ label }) => z.boolean(saying(`${label} must be true or false.`)),
-    display: (value) => (value ? "Yes" : "No"),
+  flag: trueOrFalse,
+  // Unlike a tick box, it is neither until someone answers.
+  yesNo: trueOrFalse,
+  ...numberKinds,
+  ...identifierKinds,
+  rowLink: {
+    schema: ({ label }) => z.custom(isRowId, `Choose the ${inSentence(label)} from the list.`),
+    display: (_id, { noun }) => `a listed ${noun}`,
   },
   choice: {
     schema: ({ label, options }) =>

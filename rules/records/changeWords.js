@@ -2,15 +2,19 @@ import { capitalised } from "../text.js";
 
 const DEEDS = { create: "added", delete: "deleted" };
 
-function changeSentence({ label, to, long }) {
+function changeSentence({ label, to, long, secret }) {
+  if (secret) return `${label} changed`;
   if (to === null) return `${label} cleared`;
   return long ? `${label} edited` : `${label} set to ${to}`;
 }
 
-/** Changes as `{ path, label, from, to, long, sentence }`, all in words. `record` has at least its id. */
-export function describeChanges(kind, changes, record) {
+/**
+ * Changes as `{ path, label, from, to, long, secret, sentence }`, all in words. `record` has at least its id. With
+ * `findRecord(kind, id)`, a link to another record is given by name.
+ */
+export function describeChanges(kind, changes, record, findRecord) {
   return changes.flatMap((change) => {
-    const words = kind.describe(change, record);
+    const words = kind.describe(change, record, findRecord);
     return words ? [{ path: change.path, sentence: changeSentence(words), ...words }] : [];
   });
 }

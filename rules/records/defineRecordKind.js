@@ -1,5 +1,6 @@
 import { checkFields, isAsked } from "../fields/checkFields.js";
-import { displayValue } from "../fields/valueKinds.js";
+import { shapedValues } from "../fields/fieldTree.js";
+import { describeFieldChange } from "../fields/fieldWords.js";
 import { applyPatch, isEmpty } from "../patches.js";
 import { invalid } from "../problems.js";
 
@@ -28,12 +29,14 @@ export function defineRecordKind(definition) {
     caseIdOf: (record) => record.caseId ?? null,
 
     /** The part of a record that a person edits. */
-    valuesOf: (record) => pick(record, names),
+    valuesOf: (record) => shapedValues(fields, record),
 
     /** The record's tidied values once the patch is applied, or a refusal. */
     check(current, patch, context) {
       authorise?.(current, patch, context);
-      const merged = current ? { ...kind.valuesOf(current), ...patch, ...pick(current, fixedNames) } : patch;
+      const merged = current
+        ? { ...applyPatch(kind.valuesOf(current), patch), ...pick(current, fixedNames) }
+        : patch;
       const checked = checkFields(fields, merged, context);
       const errors = { ...crossCheck?.(checked.values, current, context), ...checked.errors };
       for (const name of current
@@ -53,13 +56,8 @@ export function defineRecordKind(definition) {
       return { ...record, ...values, ...kind.derive(record.version ? record : null, values) };
     },
 
-    /** One change in words, as `{ label, from, to, long }`, or null for one that people are not shown. */
-    describe({ path: [name], from, to }) {
-      const field = fields[name];
-      if (field.fixed) return null;
-      const long = field.kind === "longText";
-      return { label: field.label, from: displayValue(field, from), to: displayValue(field, to), long };
-    },
+    /** One change in words, as `{ label, from, to, long, secret }`, or null for one that people are not shown. */
+    describe: (change, record) => describeFieldChange(fields, change, record),
 
     ...definition,
   };

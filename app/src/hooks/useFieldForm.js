@@ -1,16 +1,18 @@
 import { useRef, useState } from "react";
 import { set, useForm, useWatch } from "react-hook-form";
 import { validValues } from "../../../rules/fields/checkFields";
-import { fromTyped, toTyped } from "../utils/typedValues";
+import { fieldNamed, leafFields } from "../../../rules/fields/fieldTree";
+import { fromTyped, soundValues, toTyped } from "../utils/typedValues";
 
 /**
- * A form over described fields (rules/fields), for Field and SubmitButton. `check(values)` returns the tidied
- * values or throws a refusal; so may `onSubmit`. An error goes to its field or, when that is not on screen, over
- * the button.
+ * A form over described fields (rules/fields), for Field, FieldParts and SubmitButton. It starts from `values`, or
+ * from earlier `typing`. `check(values)` returns what `onSubmit` is given, or throws a refusal; so may `onSubmit`.
+ * An error goes to its field or, when that is not on screen, over the button.
  */
 export function useFieldForm({
   fields,
   values = {},
+  typing = toTyped(fields, values),
   context,
   check = (given) => validValues(fields, given, context),
   onSubmit,
@@ -22,7 +24,7 @@ export function useFieldForm({
     Object.entries(errors).filter(([name]) => shownFields.get(name)?.control);
 
   const form = useForm({
-    defaultValues: toTyped(fields, values),
+    defaultValues: typing,
     shouldFocusError: false,
     resolver(typed) {
       const errors = {};
@@ -35,39 +37,59 @@ export function useFieldForm({
     },
   });
 
-  const inFormOrder = (names) =>
-    Object.keys(fields).flatMap((field) => names.filter((name) => name.split(".")[0] === field));
+  const namesInOrder = () => leafFields(fields, form.getValues()).map(({ name }) => name);
 
   function showFailure(error) {
     const shown = new Map(shownErrorsIn(error));
     for (const [name, message] of shown) form.setError(name, { message });
-    if (shown.size) shownFields.get(inFormOrder([...shown.keys()])[0]).control.focus();
+    if (shown.size) shownFields.get(namesInOrder().find((name) => shown.has(name))).control.focus();
     else form.setError("root", { message: error.message });
   }
 
-  async function submit() {
-    if (isBusy.current) return;
+  /** Checks the form and then runs `action` in the place of `onSubmit`. Tells whether both went well. */
+  async function submitWith(action) {
+    if (isBusy.current) return false;
     isBusy.current = true;
     let failure;
-    const attempt = async () => onSubmit(checkTyped(form.getValues()));
+    const attempt = async () => action(checkTyped(form.getValues()));
     const attemptOnce = () => attempt().catch((error) => (failure = error));
     await form.handleSubmit(attemptOnce, attemptOnce)();
     if (failure) showFailure(failure);
     isBusy.current = false;
+    return !failure;
   }
 
   function moveOnFrom(name) {
-    const lines = inFormOrder([...shownFields.keys()]).filter(
-      (other) => shownFields.get(other).isLine && shownFields.get(other).control,
+    const lines = namesInOrder().filter(
+      (other) => shownFields.get(other)?.isLine && shownFields.get(other).control,
     );
     const next = lines[lines.indexOf(name) + 1];
     if (next) shownFields.get(next).control.focus();
     else shownFields.get(name).control.blur();
   }
 
-  return { ...form, fields, context, shownFields, submit, moveOnFrom };
+  return {
+    ...form,
+    fields,
+    context,
+    shownFields,
+    submit: () => submitWith(onSubmit),
+    submitWith,
+    moveOnFrom,
+  };
 }
 
-/** Follows something worked out from a form's values, and redraws only when that changes. */
-export const useFormValue = ({ control, fields, context }, derive) =>
-  useWatch({ control, compute: (typed) => derive(fromTyped(fields, typed, context)) });
+/** The fields of the whole form, or of the group or row with a dotted name. */
+export const fieldsWithin = ({ fields }, name) => (name ? fieldNamed(fields, name).fields : fields);
+
+/** Follows something worked out from a form's values, or those `within` a group or row, and redraws only when that changes. */
+export const useFormValue = (form, derive, within) =>
+  useWatch({
+    control: form.control,
+    name: within,
+    compute: (typed) => derive(fromTyped(fieldsWithin(form, within), typed ?? {}, form.context)),
+  });
+
+/** Like useFormValue, without the values that are wrong so far: for a total that follows the typing. */
+export const useSoundValue = (form, derive) =>
+  useFormValue(form, (values) => derive(soundValues(form.fields, values, form.context)));

@@ -1,13 +1,10 @@
 import { useEffect, useRef, useState } from "react";
 import { patchBetween, sameValue } from "../../../rules/patches";
 import { showToast } from "../services/toast";
-import { toTyped } from "../utils/typedValues";
+import { toTyped, withoutSecrets } from "../utils/typedValues";
 import { useFieldForm } from "./useFieldForm";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useWorkspace } from "./useSession";
-
-const withoutSecrets = (fields, typed) =>
-  Object.fromEntries(Object.entries(typed).filter(([name]) => !fields[name].secret));
 
 /**
  * The form of a screen that saves one record and then leaves: a `record` to edit, or else a new one starting from
@@ -74,5 +71,5 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
     onDiscard: finish,
   });
 
-  return { ...form, opened, recordId, finish, wasRestored: Boolean(draft) };
+  return { ...form, opened, recordId, finish, readOnly: workspace.readOnly, wasRestored: Boolean(draft) };
 }

@@ -15,6 +15,7 @@ export default function CheckField({
   onChange,
   error,
   hint,
+  badge,
   disabled,
   frameStyle,
   children,
@@ -36,6 +37,7 @@ export default function CheckField({
           style={styles.box}
         />
         <View style={layout.fill}>{children ?? <Words weight="semibold">{label}</Words>}</View>
+        {badge && <View aria-hidden>{badge}</View>}
       </CheckTarget>
     </FieldFrame>
   );

@@ -16,7 +16,9 @@ export default function DateField({ value, onChange, onBlur, ...rest }) {
         if (date) show(date);
         onBlur?.();
       }}
-      trailing={<DayChooser label="Pick from a calendar" date={date ?? undefined} onChoose={show} />}
+      trailing={
+        !rest.disabled && <DayChooser label="Pick from a calendar" date={date ?? undefined} onChoose={show} />
+      }
       {...rest}
     />
   );

@@ -21,6 +21,7 @@ export default function Dropdown({
   onChange,
   placeholder = "Choose",
   isWrong,
+  disabled,
   shownAs,
   style,
 }) {
@@ -72,6 +73,7 @@ export default function Dropdown({
         renderButton={renderButton}
         renderItem={renderItem}
         onFocus={onOpen}
+        disabled={disabled}
         disableAutoScroll
         statusBarTranslucent
         dropdownOverlayColor={colors.clear}

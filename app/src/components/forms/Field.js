@@ -1,11 +1,14 @@
 import { useController } from "react-hook-form";
 import { Platform } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
+import { fieldNamed } from "../../../../rules/fields/fieldTree";
+import { labelFor } from "../../../../rules/fields/fieldWords";
 import { useFormValue } from "../../hooks/useFieldForm";
 import { fieldControls } from "./fieldControls";
 
-function AskedField({ form, name, isLast = false, ...rest }) {
-  const description = form.fields[name];
+/** A field that is known to apply. `form.propsFor(name, description)` may add to its control's props. */
+export function AskedField({ form, name, isLast = false, ...rest }) {
+  const description = fieldNamed(form.fields, name);
   const { Control, isLine, props } = fieldControls[description.kind];
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref: registerControl, value, onChange, onBlur } = field;
@@ -25,15 +28,17 @@ function AskedField({ form, name, isLast = false, ...rest }) {
         registerControl(control);
         form.shownFields.set(name, { control, isLine });
       }}
-      label={description.label}
-      hint={description.hint}
+      label={labelFor(description, form.context)}
+      hint={form.context?.forClient ? undefined : description.hint}
       required={Boolean(description.required)}
       error={fieldState.error?.message}
       value={value}
       onChange={onChange}
       onBlur={onBlur}
+      disabled={form.readOnly}
       {...lineProps}
-      {...props?.(description)}
+      {...props?.(description, form.context)}
+      {...form.propsFor?.(name, description)}
       {...rest}
     />
   );

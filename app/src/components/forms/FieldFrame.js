@@ -1,21 +1,26 @@
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import IconLine from "../common/IconLine";
+import { layout } from "../common/layout";
+import Row from "../common/Row";
 import Words from "../common/Words";
 
 /** A label above a control, and its error or hint below. The control carries the label as its own name. */
-export default function FieldFrame({ ref, label, required, error, hint, style, children }) {
+export default function FieldFrame({ ref, label, required, error, hint, badge, style, children }) {
   return (
     <View ref={ref} style={[styles.field, style]}>
       {label && (
-        <Words aria-hidden size="small" weight="semibold">
-          {label}
-          {required && (
-            <Words size="small" color={colors.error}>
-              {" *"}
-            </Words>
-          )}
-        </Words>
+        <Row apart gap={2}>
+          <Words aria-hidden size="small" weight="semibold" style={layout.shrink}>
+            {label}
+            {required && (
+              <Words size="small" color={colors.error}>
+                {" *"}
+              </Words>
+            )}
+          </Words>
+          {badge && <View style={styles.badge}>{badge}</View>}
+        </Row>
       )}
       {children}
       {error ? (
@@ -35,4 +40,5 @@ export default function FieldFrame({ ref, label, required, error, hint, style, c
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  badge: { marginVertical: -2 },
 });

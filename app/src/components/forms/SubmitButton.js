@@ -2,19 +2,32 @@ import { useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { sizes } from "../../constants/theme";
 import ActionButton from "../common/ActionButton";
-import Notice from "../common/Notice";
+import Row from "../common/Row";
+import FormFailure from "./FormFailure";
 
-/** A form's main button, under the reason why its last try failed, when that is no one field's fault. */
-export default function SubmitButton({ form, ...button }) {
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+/** A form's main button, under the reason why its last try failed. `otherAction` is a lesser button beside it. */
+export default function SubmitButton({ form, otherAction, ...button }) {
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <View style={styles.stack}>
-      {errors.root && <Notice tone="red" text={errors.root.message} />}
-      <ActionButton onPress={form.submit} busy={isSubmitting} {...button} />
+      <FormFailure form={form} />
+      <Row>
+        {otherAction && (
+          <ActionButton
+            variant="secondary"
+            share
+            disabled={button.disabled}
+            style={styles.other}
+            {...otherAction}
+          />
+        )}
+        <ActionButton share onPress={form.submit} busy={isSubmitting} {...button} />
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stack: { width: "100%", gap: sizes.gap },
+  other: { minWidth: 160 },
 });

@@ -9,15 +9,18 @@ export default function TextField({
   value,
   onChange,
   frameStyle,
+  badge,
+  disabled,
   children,
   ...rest
 }) {
   return (
-    <FieldFrame label={label} required={required} error={error} hint={hint} style={frameStyle}>
+    <FieldFrame label={label} required={required} error={error} hint={hint} badge={badge} style={frameStyle}>
       <TextBox
         aria-label={label}
         aria-required={required}
         isWrong={Boolean(error)}
+        readOnly={disabled}
         value={value ?? ""}
         onChangeText={onChange}
         {...rest}

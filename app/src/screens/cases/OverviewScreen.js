@@ -1,8 +1,11 @@
+import CallShortcut from "../../components/cases/CallShortcut";
 import CaseActions from "../../components/cases/CaseActions";
 import CaseFacts from "../../components/cases/CaseFacts";
+import CaseFigures from "../../components/cases/CaseFigures";
 import CasePage from "../../components/cases/CasePage";
 import CaseStanding from "../../components/cases/CaseStanding";
 import Columns from "../../components/common/Columns";
+import Row from "../../components/common/Row";
 import LatestChanges from "../../components/history/LatestChanges";
 import MeetingNotes from "../../components/notes/MeetingNotes";
 import { useOpenCase } from "../../hooks/useOpenCase";
@@ -22,7 +25,11 @@ export default function OverviewScreen({ navigation }) {
         first={
           <>
             <CaseStanding />
+            <Row gap={8}>
+              <CallShortcut />
+            </Row>
             <CaseFacts />
+            <CaseFigures />
           </>
         }
         second={

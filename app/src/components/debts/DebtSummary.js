@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+import { countOf } from "../../../../rules/text";
+import { debtTotals } from "../../../../rules/workflow/totals";
+import { colors } from "../../constants/theme";
+import Figures from "../workflow/Figures";
+import TotalPanel from "../workflow/TotalPanel";
+import { debtClassLooks } from "./debtClassLooks";
+
+/** What is owed, split by class as a bar. */
+export default function DebtSummary({ workflow, children }) {
+  const totals = debtTotals(workflow);
+  const shares = Object.entries(debtClassLooks).map(([name, look]) => ({ ...look, cents: totals[name] }));
+  return (
+    <TotalPanel label={countOf(workflow.debts.length, "creditor")} cents={totals.total}>
+      <View aria-hidden style={[styles.bar, !totals.total && styles.emptyBar]}>
+        {shares
+          .filter(({ cents }) => cents > 0)
+          .map(({ label, cents, color }) => (
+            <View
+              key={label}
+              style={[styles.share, { flexGrow: (100 * cents) / totals.total, backgroundColor: color }]}
+            />
+          ))}
+      </View>
+      <Figures figures={shares} />
+      {children}
+    </TotalPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 10, flexDirection: "row", gap: 2, borderRadius: 3 },
+  emptyBar: { backgroundColor: colors.line },
+  share: { flexBasis: 0, minWidth: 5, borderRadius: 3 },
+});

@@ -1,0 +1,18 @@
+import { useFormState } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import Notice from "../common/Notice";
+
+/** Why a form's last try failed, when that is no one field's fault. */
+export default function FormFailure({ form }) {
+  const { root } = useFormState({ control: form.control }).errors;
+  if (!root) return null;
+  return (
+    <View style={styles.failure}>
+      <Notice tone="red" text={root.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { width: "100%" },
+});

@@ -1,0 +1,51 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { withoutNulls } from "../../../../rules/fields/fieldTree";
+import { colors } from "../../constants/theme";
+import { toTyped } from "../../utils/typedValues";
+import TextLink from "../common/TextLink";
+import Words from "../common/Words";
+import RowEditor from "./RowEditor";
+
+/** The rows of a `rows` field, and the way to add one. `RowFields` draws the fields of a row that is open. */
+export default function RowsField({ form, name, field, RowFields }) {
+  const ids = useWatch({
+    control: form.control,
+    name,
+    compute: (rows) => Object.keys(withoutNulls(rows ?? {})),
+  });
+  const [addedId, setAddedId] = useState();
+
+  function add() {
+    const id = randomUUID();
+    setAddedId(id);
+    form.setValue(`${name}.${id}`, toTyped(field.fields, {}));
+  }
+
+  return (
+    <View style={styles.rows}>
+      {ids.map((id) => (
+        <RowEditor key={id} form={form} name={`${name}.${id}`} field={field} isNew={id === addedId}>
+          <RowFields form={form} name={`${name}.${id}`} />
+        </RowEditor>
+      ))}
+      {form.readOnly ? (
+        !ids.length && (
+          <Words color={colors.muted} style={styles.none}>
+            None listed
+          </Words>
+        )
+      ) : (
+        <TextLink label={`Add ${field.noun}`} icon="add-circle-outline" onPress={add} style={styles.add} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginTop: -4, marginBottom: -8 },
+  none: { paddingVertical: 10 },
+  add: { alignSelf: "flex-start" },
+});

@@ -1,0 +1,16 @@
+import { countOf } from "../../../../rules/text";
+import { assetTotals } from "../../../../rules/workflow/totals";
+import { useSoundValue } from "../../hooks/useFieldForm";
+import Figures from "./Figures";
+import TotalPanel from "./TotalPanel";
+
+export default function AssetSummary({ form }) {
+  const { count, total, classes } = useSoundValue(form, assetTotals);
+  const [realEstate, vehicles] = classes;
+  const rest = { label: "Everything else", cents: total - realEstate.cents - vehicles.cents };
+  return (
+    <TotalPanel label={countOf(count, "asset")} cents={total}>
+      <Figures figures={[realEstate, vehicles, rest]} />
+    </TotalPanel>
+  );
+}

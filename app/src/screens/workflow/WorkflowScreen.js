@@ -1,0 +1,19 @@
+import { useState } from "react";
+import { unfinishedSteps } from "../../../../rules/workflow/progress";
+import { stepNamed, steps } from "../../../../rules/workflow/steps";
+import CasePage from "../../components/cases/CasePage";
+import StepPage from "../../components/workflow/StepPage";
+import { useCaseDashboard } from "../../hooks/useOpenCase";
+import { useWorkflow } from "../../hooks/useWorkflow";
+
+/** Shows the step in the address or, without one, the one last shown: at first, the first that is unfinished. */
+function ShownStep({ wanted }) {
+  const workflow = useWorkflow();
+  const [step, setStep] = useState(() => wanted ?? unfinishedSteps(workflow)[0] ?? steps[0]);
+  if (wanted && wanted !== step) setStep(wanted);
+  return <StepPage key={step.name} step={step} workflow={workflow} />;
+}
+
+export default function WorkflowScreen({ route }) {
+  return useCaseDashboard().isWhole ? <ShownStep wanted={stepNamed(route.params?.step)} /> : <CasePage />;
+}

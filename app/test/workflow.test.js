@@ -5,7 +5,7 @@ import { stepNamed } from "../../rules/workflow/steps";
 import FieldFrame from "../src/components/forms/FieldFrame";
 import FieldParts from "../src/components/forms/FieldParts";
 import { useFieldForm } from "../src/hooks/useFieldForm";
-import { sessionStore } from "../src/services/session";
+import { sessionStore, setReadOnly } from "../src/services/session";
 import { emptyFirm, openApp, press, setReachable, type } from "./phone";
 
 jest.mock("../src/components/forms/FieldFrame", () => ({
@@ -19,7 +19,7 @@ async function openDebtorStep() {
   await openApp(staff);
   await press(/Grace Abara/);
   await press(/Next: finish Debtor/);
-  await screen.findByLabelText("First name");
+  await screen.findByLabelText("Filing fee");
   return { staff, id, workspace: sessionStore.get().workspace };
 }
 
@@ -61,6 +61,19 @@ test("an old value from the history can be put back into a step", async () => {
   await press("Workflow", "tab");
   await screen.findByDisplayValue("Cicero");
   await waitFor(async () => expect(await savedCity()).toBe("Cicero"));
+});
+
+test("read-only, the steps can be walked through but nothing can be changed", async () => {
+  await openDebtorStep();
+  await act(() => setReadOnly(false));
+  await act(() => setReadOnly(true));
+  await press(/Grace Abara/);
+  await press("Workflow", "tab");
+  expect((await screen.findByLabelText("City")).props.readOnly).toBe(true);
+  await press("Next: Assets");
+  await screen.findByText("None listed");
+  expect(screen.queryByText("Add asset")).toBeNull();
+  expect(sessionStore.get().workspace.outbox.entries()).toEqual([]);
 });
 
 test("a step's fields draw in the client's words with no session around them", () => {

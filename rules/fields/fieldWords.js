@@ -27,7 +27,7 @@ function rowChange(field, from, to) {
     label: `${capitalised(field.noun)} (${title})`,
     from: inWords(field, from),
     to: inWords(field, to),
-    sentence: `${title} ${to ? "added" : "removed"}`,
+    sentence: `${capitalised(field.noun)} ${to ? "added" : "removed"} (${title})`,
   };
 }
 
@@ -50,5 +50,5 @@ export function describeFieldChange(fields, { path, from, to }, values) {
     )
     .filter(Boolean);
   const label = places.length ? `${field.label} (${places.join(", ")})` : field.label;
-  return { label, ...words, ...(field.secret && { secret: true }) };
+  return { label, ...words, ...(field.secret && { from: null, secret: true }) };
 }

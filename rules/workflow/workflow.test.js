@@ -164,7 +164,7 @@ test("changes are put into words from a record's id alone", () => {
     });
   };
   const assets = { a: { category: "vehicle", make: "Honda" } };
-  assert.deepEqual(sentences("assets", {}, { assets }), ["Assets: Honda added"]);
+  assert.deepEqual(sentences("assets", {}, { assets }), ["Assets: Asset added (Honda)"]);
   assert.deepEqual(sentences("assets", { assets }, { assets: { a: { valueCents: 550 } } }), [
     "Assets, Honda: Value set to $5.50",
   ]);

@@ -7,6 +7,7 @@ import { inSentence, listInWords } from "../../../../rules/text";
 import { debtGaps } from "../../../../rules/workflow/progress";
 import { collateralTitle, debtClassOf } from "../../../../rules/workflow/totals";
 import { colors, corners, sizes } from "../../constants/theme";
+import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { dotted } from "../../utils/when";
 import Divider from "../common/Divider";
 import ListRow from "../common/ListRow";
@@ -23,13 +24,14 @@ function detailOf(debt, workflow, gaps) {
 /** One debt. The rows of a list join up into a card. */
 function DebtRow({ debt, workflow, isFirst, isLast }) {
   const navigation = useNavigation();
+  const hasRoom = useRoomForIcons();
   const { label, icon } = debtClassLooks[debtClassOf(debt)];
   const asset = workflow.assets[debt.collateralId];
   const gaps = debtGaps(debt, workflow);
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <ListRow
-        icon={asset ? assetIcon(asset) : icon}
+        icon={hasRoom && (asset ? assetIcon(asset) : icon)}
         tone={gaps.length ? "amber" : "blue"}
         title={debt.creditorName}
         subtitle={dotted(label, detailOf(debt, workflow, gaps))}

@@ -1,22 +1,23 @@
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import Panel from "../common/Panel";
 import Section from "../common/Section";
 import FieldList, { useAskedNames } from "./FieldList";
 
-function Part({ form, part }) {
-  const names = useAskedNames(form, Object.keys(part.fields));
+const PARTS_IN_FIRST_PAINT = 2;
+
+const Part = memo(function Part({ form, part, joinedNames }) {
   const title = form.context.forClient ? part.ask : part.title;
-  if (!names.length) return null;
   return (
     <View role="group" aria-label={title}>
       <Section title={title}>
         <Panel>
-          <FieldList form={form} names={names} title={title} />
+          <FieldList form={form} names={joinedNames.split(",")} title={title} />
         </Panel>
       </Section>
     </View>
   );
-}
+});
 
 /**
  * A whole form from its described `parts` (`{ title, ask, fields }`), each a card while any of its fields applies.
@@ -24,5 +25,11 @@ function Part({ form, part }) {
  * `rowLook` and `onRowDone` (RowEditor.js).
  */
 export default function FieldParts({ form, parts }) {
-  return parts.map((part) => <Part key={part.title} form={form} part={part} />);
+  const asked = useAskedNames(form, Object.keys(form.fields));
+  const drawn = useDeferredValue(parts.length, PARTS_IN_FIRST_PAINT);
+  return parts
+    .map((part) => ({ part, joinedNames: asked.filter((name) => name in part.fields).join() }))
+    .filter(({ joinedNames }) => joinedNames)
+    .slice(0, drawn)
+    .map((props) => <Part key={props.part.title} form={form} {...props} />);
 }

@@ -5,6 +5,7 @@ import { rowTitle } from "../../../../rules/fields/fieldWords";
 import { isEmpty, sameValue } from "../../../../rules/patches";
 import { colors, sizes } from "../../constants/theme";
 import { useFormValue } from "../../hooks/useFieldForm";
+import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { confirmAction } from "../../services/questions";
 import ActionButton from "../common/ActionButton";
 import Icon from "../common/Icon";
@@ -20,6 +21,7 @@ import TextLink from "../common/TextLink";
 export default function RowEditor({ form, name, field, isNew, children }) {
   const { context, onRowDone } = form;
   const [isOpen, setOpen] = useState(isNew);
+  const hasRoom = useRoomForIcons();
   const { row, isBlank, isWrong } = useFormValue(
     form,
     (given) => {
@@ -31,7 +33,7 @@ export default function RowEditor({ form, name, field, isNew, children }) {
   // An error can only be shown on a field that is on screen.
   if (isWrong && !isOpen) setOpen(true);
   const title = isBlank ? `New ${field.noun}` : rowTitle(field, row, context);
-  const { warning, aside, ...look } = form.rowLook?.(name, row) ?? {};
+  const { warning, aside, icon, subtitle } = form.rowLook?.(name, row) ?? {};
 
   async function remove() {
     const question = {
@@ -54,7 +56,8 @@ export default function RowEditor({ form, name, field, isNew, children }) {
     <View role="group" aria-label={title} style={[styles.row, isOpen && styles.open]}>
       <ListRow
         title={title}
-        {...look}
+        subtitle={subtitle}
+        icon={hasRoom && icon}
         aria-expanded={isOpen}
         onPress={isOpen ? close : () => setOpen(true)}
         trailing={

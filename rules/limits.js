@@ -5,6 +5,8 @@ export const limits = {
   jsonDepth: 20,
   noteCharacters: 50_000,
   debtsInCase: 10_000,
+  assetsInCase: 500,
+  rowsInList: 50,
   searchCharacters: 200,
   pageSize: 50,
   largestPageSize: 200,

@@ -1,11 +1,13 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
+import { debtFeature } from "./debts/debtFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { workflowFeature } from "./workflow/workflowFeature.js";
 
 /**
  * What each feature adds to the server, all of it optional:
@@ -18,6 +20,8 @@ import { noteFeature } from "./notes/noteFeature.js";
 export const features = [
   { routes: caseRoutes },
   noteFeature,
+  workflowFeature,
+  debtFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes], jobs: [mailJob, tidyJob] },
 ];

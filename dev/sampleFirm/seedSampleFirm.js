@@ -1,8 +1,9 @@
 import { seedCases } from "./seedCases.js";
 import { seedMembers } from "./seedMembers.js";
+import { seedWorkflow } from "./seedWorkflow.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [];
+const seeders = [seedWorkflow];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -1,7 +1,11 @@
 import { caseKind } from "../cases/caseKind.js";
+import { debtKind } from "../debts/debtKind.js";
 import { noteKind } from "../notes/noteKind.js";
+import { sectionKind } from "../workflow/sectionKind.js";
 
 export const recordKinds = {
   case: caseKind,
   note: noteKind,
+  section: sectionKind,
+  debt: debtKind,
 };

@@ -41,7 +41,7 @@ async function finishWrite(request, store, action, write) {
       kind: kind.name,
       recordId: record.id,
       caseId: kind.caseIdOf(record),
-      title: kind.titleOf(record),
+      title: kind.titleOf(record, changes),
     };
     await recordHistory(request.db, request.actor, { ...subject, action, changes });
   }

@@ -2,4 +2,12 @@
 export const recordLooks = {
   case: { icon: "create-outline", editScreen: ({ caseId }) => ["EditCase", { caseId }] },
   note: { icon: "reader-outline", editScreen: ({ caseId, recordId }) => ["EditNote", { caseId, recordId }] },
+  section: {
+    icon: "list-outline",
+    editScreen: ({ caseId, recordId }) => [
+      "Case",
+      { caseId, screen: "Workflow", params: { step: recordId.split(".")[1] } },
+    ],
+  },
+  debt: { icon: "card-outline", editScreen: ({ caseId, recordId }) => ["EditDebt", { caseId, recordId }] },
 };

@@ -1,4 +1,8 @@
 import OverviewScreen from "../screens/cases/OverviewScreen";
+import WorkflowScreen from "../screens/workflow/WorkflowScreen";
 
 /** A case's own tabs. Their paths follow /cases/:caseId. */
-export const caseTabs = [{ name: "Overview", path: "", icon: "reader", component: OverviewScreen }];
+export const caseTabs = [
+  { name: "Overview", path: "", icon: "reader", component: OverviewScreen },
+  { name: "Workflow", path: "workflow/:step?", icon: "list", component: WorkflowScreen },
+];

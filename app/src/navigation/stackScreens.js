@@ -3,6 +3,8 @@ import YourProfileScreen from "../screens/account/YourProfileScreen";
 import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
+import EditDebtScreen from "../screens/debts/EditDebtScreen";
+import NewDebtScreen from "../screens/debts/NewDebtScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
@@ -16,6 +18,8 @@ export const stackScreens = [
   { name: "Case", path: "cases/:caseId", component: CaseNavigator, tabs: caseTabs },
   { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
+  { name: "NewDebt", title: "New debt", path: "cases/:caseId/debts/new", component: NewDebtScreen },
+  { name: "EditDebt", title: "Edit debt", path: "cases/:caseId/debts/:recordId", component: EditDebtScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

@@ -1,8 +1,9 @@
 import { casePageRead, dashboardRead, recentCasesRead, trusteesRead } from "./reads/caseReads.js";
+import { creditorsRead } from "./reads/creditorsRead.js";
 
 /** What the device fetches without being asked. Each row may use what the rows above it brought. */
 const keptReady = [
-  () => [recentCasesRead, casePageRead({}), trusteesRead],
+  () => [recentCasesRead, casePageRead({}), trusteesRead, creditorsRead],
   (workspace) => workspace.recentCases.ids().map(dashboardRead),
 ];
 

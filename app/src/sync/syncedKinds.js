@@ -1,4 +1,5 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
+import { sectionSyncing } from "./sectionSyncing.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";
@@ -35,6 +36,7 @@ const particulars = {
     absorbs: (earlier, later) => !(earlier.patch.status && later.patch.status),
   },
   note: { startsWith: (user) => ({ authorId: user.id, authorName: user.displayName }) },
+  section: sectionSyncing,
 };
 
 export const syncedKinds = Object.fromEntries(

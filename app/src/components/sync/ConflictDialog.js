@@ -21,7 +21,7 @@ export default function ConflictDialog({ entries, onLater }) {
   const [picks, setPicks] = useState({});
   const [failure, setFailure] = useState();
   const { kind, edit, theirs, clashes, onlyMine, onlyTheirs } = conflictIn(entries);
-  const describe = (changes) => describeChanges(kind, changes, theirs);
+  const describe = (changes) => describeChanges(kind, changes, theirs, workspace.get);
 
   const wasMe = theirs.updatedByName === user.displayName;
   const theirName = wasMe ? "The other device's" : `${theirs.updatedByName.split(" ")[0]}'s`;

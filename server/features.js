@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
+import { debtFeature } from "./debts/debtFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
 import { historyFeature } from "./history/historyFeature.js";
@@ -8,6 +9,7 @@ import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { workflowFeature } from "./workflow/workflowFeature.js";
 
 /**
  * What each feature adds to the server, all of it optional:
@@ -21,6 +23,8 @@ import { noteFeature } from "./notes/noteFeature.js";
 export const features = [
   { routes: caseRoutes },
   noteFeature,
+  workflowFeature,
+  debtFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   integrationFeature,

@@ -6,6 +6,8 @@ import HistoryScreen from "../screens/cases/HistoryScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
 import { firmSettings } from "../screens/firm/firmSettings";
 import FirmSettingsScreen from "../screens/firm/FirmSettingsScreen";
+import EditDebtScreen from "../screens/debts/EditDebtScreen";
+import NewDebtScreen from "../screens/debts/NewDebtScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
@@ -20,6 +22,8 @@ export const stackScreens = [
   { name: "History", title: "History", path: "cases/:caseId/history", component: HistoryScreen },
   { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
+  { name: "NewDebt", title: "New debt", path: "cases/:caseId/debts/new", component: NewDebtScreen },
+  { name: "EditDebt", title: "Edit debt", path: "cases/:caseId/debts/:recordId", component: EditDebtScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

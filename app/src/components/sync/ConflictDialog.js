@@ -21,7 +21,7 @@ export default function ConflictDialog({ entries, onLater }) {
   const [picks, setPicks] = useState({});
   const [failure, setFailure] = useState();
   const { kind, edit, theirs, onlyMine, onlyTheirs, ...conflict } = conflictIn(entries);
-  const describe = (changes) => describeChanges(kind, changes, theirs);
+  const describe = (changes) => describeChanges(kind, changes, theirs, workspace.get);
   const clashes = conflict.clashes.filter((clash) => describe([clash]).length > 0);
 
   const wasMe = theirs.updatedByName === user.displayName;

@@ -13,7 +13,7 @@ export function useCaseList({ q, chapter, status }) {
   const workspace = useWorkspace();
   const filters = useMemo(() => ({ q: q.trim() || undefined, chapter, status }), [q, chapter, status]);
   const shownFilters = useDeferredValue(filters);
-  const everyCase = useDeferredValue(useRecords("case"));
+  const everyCase = useRecords("case");
   const cases = useMemo(() => findCases(everyCase, shownFilters), [everyCase, shownFilters]);
 
   const [askedFilters, setAskedFilters] = useState(filters);

@@ -27,7 +27,11 @@ function aroundStack({ state, children }) {
 const onDemand = ({ children }) => <Suspense fallback={whileScreenLoads}>{children}</Suspense>;
 
 const inItsCase = (screen) => (
-  <CaseGate key={screen.route.params.caseId} caseId={screen.route.params.caseId}>
+  <CaseGate
+    key={screen.route.params.caseId}
+    caseId={screen.route.params.caseId}
+    holdsForm={screen.route.name !== "Case"}
+  >
     {onDemand(screen)}
   </CaseGate>
 );

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useLastSeen } from "../../hooks/useLastSeen";
 import { OpenCaseContext } from "../../hooks/useOpenCase";
 import { useRead } from "../../hooks/useRead";
 import { useWorkspace } from "../../hooks/useSession";
@@ -11,10 +12,13 @@ import TopBar from "../common/TopBar";
 import NotLoaded from "../sync/NotLoaded";
 
 /** Keeps a case fresh and shows its screens once it is on the device. They get it from useOpenCase. */
-export default function CaseGate({ caseId, children }) {
+export default function CaseGate({ caseId, holdsForm, children }) {
   const workspace = useWorkspace();
   const state = useRead(dashboardRead(caseId));
-  const record = useRecord("case", caseId);
+  const current = useRecord("case", caseId);
+  const lastSeen = useLastSeen(current);
+  // What is typed in a form can then still be saved, and copied from Unsent changes.
+  const record = holdsForm ? lastSeen : current;
   const isSending = useSynced(({ outbox }) =>
     outbox.entries().some((entry) => entry.caseId === caseId && !entry.refusal),
   );

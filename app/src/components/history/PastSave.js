@@ -4,6 +4,7 @@ import { saveSentences } from "../../../../rules/records/changeWords";
 import { recordKinds } from "../../../../rules/records/recordKinds";
 import { capitalised } from "../../../../rules/text";
 import { recordLooks } from "../../constants/recordLooks";
+import { useWorkspace } from "../../hooks/useSession";
 import { useRecord } from "../../hooks/useSynced";
 import { clockTime, dotted } from "../../utils/when";
 import Icon from "../common/Icon";
@@ -20,11 +21,12 @@ function headline(kind, entry, record) {
 
 /** One save in a case's history. A small edit shows its values; anything else opens on a tap. */
 export default memo(function PastSave({ entry }) {
+  const workspace = useWorkspace();
   const kind = recordKinds[entry.kind];
   const record = useRecord(entry.kind, entry.recordId);
   const subject = record ?? { id: entry.recordId };
   const changes = entry.changes
-    .map((change) => ({ change, words: kind.describe(change, subject) }))
+    .map((change) => ({ change, words: kind.describe(change, subject, workspace.get) }))
     .filter(({ words }) => words);
   const folds = changes.length > (entry.action === "update" || entry.kind === "note" ? SHOWN_UNASKED : 0);
   const [isOpen, setOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLastSeen } from "../../hooks/useLastSeen";
 import { useRecord } from "../../hooks/useSynced";
 import EmptyState from "../common/EmptyState";
 import Page from "../common/Page";
@@ -10,10 +10,8 @@ import NotLoaded from "./NotLoaded";
  * that an open form loses nothing. `state` is that of the read which brings it.
  */
 export default function RecordGate({ kind, id, title, state, children }) {
-  const current = useRecord(kind.name, id);
-  const [lastSeen, setLastSeen] = useState(current);
-  if (current && current !== lastSeen) setLastSeen(current);
-  if (current ?? lastSeen) return children(current ?? lastSeen);
+  const record = useLastSeen(useRecord(kind.name, id));
+  if (record) return children(record);
   return (
     <Page narrow bar={<TopBar title={title} exit="close" />}>
       {state.summary || state.error?.status === 404 ? (

@@ -4,6 +4,7 @@ import CaseFacts from "../../components/cases/CaseFacts";
 import CaseFigures from "../../components/cases/CaseFigures";
 import CasePage from "../../components/cases/CasePage";
 import CaseStanding from "../../components/cases/CaseStanding";
+import Shortcut from "../../components/cases/Shortcut";
 import Columns from "../../components/common/Columns";
 import Row from "../../components/common/Row";
 import LatestChanges from "../../components/history/LatestChanges";
@@ -27,6 +28,11 @@ export default function OverviewScreen({ navigation }) {
             <CaseStanding />
             <Row gap={8}>
               <CallShortcut />
+              <Shortcut
+                label="History"
+                icon="time-outline"
+                onPress={() => navigation.navigate("History", { caseId })}
+              />
             </Row>
             <CaseFacts />
             <CaseFigures />

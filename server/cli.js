@@ -1,11 +1,14 @@
 #!/usr/bin/env node
 import fs from "node:fs";
-import { parseArgs } from "node:util";
+import { parseArgs, parseEnv } from "node:util";
+import { createLog } from "./log.js";
 import { readSettings, StartError } from "./settings.js";
 
-const HELP = `Usage: quittance [--help] [--version]
-
-Serves the Quittance app and its API on one port.
+const HELP = `Usage:
+  quittance               serves the Quittance app and its API on one port
+  quittance backup FILE   writes the database and the documents to one new file
+  quittance restore FILE  brings that file back into a new installation
+  quittance --help, --version
 
 Settings come from the environment or a .env file:
   PORT, HOST       where it listens (4100, 127.0.0.1)
@@ -18,31 +21,68 @@ docs/running.md lists them all.`;
 
 const besidePackage = (name) => new URL(`../${name}`, import.meta.url);
 
-async function serve() {
-  if (fs.existsSync(".env")) process.loadEnvFile();
-  const settings = readSettings(process.env);
-  process.umask(0o077);
+// TextDecoder drops the byte order mark that some editors write, which would hide the file's first setting.
+const readEnvFile = () =>
+  fs.existsSync(".env") && parseEnv(new TextDecoder().decode(fs.readFileSync(".env")));
+
+async function serve(settings) {
   const { startServer } = await import("./startServer.js");
   const server = await startServer(settings);
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, () => server.stop().then(() => process.exit()));
+  // Under npm one Ctrl-C arrives twice, so the listeners stay.
+  const signalled = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 
   console.log(`Quittance is running at ${settings.publicUrl}`);
   if (!settings.smtpUrl) console.log("No SMTP_URL is set, so e-mails and their codes appear here.");
   if (fs.existsSync(besidePackage("dev")))
     console.log("To look around a sample firm instead, run: npm run demo");
+
+  await signalled;
+  await server.stop();
+  process.exit();
 }
 
-try {
-  const { values } = parseArgs({
-    options: { help: { type: "boolean", short: "h" }, version: { type: "boolean" } },
-  });
-  if (values.help) console.log(HELP);
-  else if (values.version) console.log(JSON.parse(fs.readFileSync(besidePackage("package.json"))).version);
-  else await serve();
-} catch (error) {
-  const isMisuse = error.code?.startsWith("ERR_PARSE_ARGS");
-  if (!isMisuse && !(error instanceof StartError)) throw error;
-  console.error(isMisuse ? `${error.message}\n\n${HELP}` : error.message);
-  process.exit(isMisuse ? 2 : 1);
+const fileCommands = {
+  async backup(settings, file) {
+    const { backUp } = await import("./backup/backUp.js");
+    await backUp(settings, file, createLog(settings.logLevel));
+    const key = settings.secretKey ? "SECRET_KEY" : `secret.key in ${settings.dataDir}`;
+    console.log(`The backup is in ${file}.`);
+    console.log(`Restoring it needs the key (${key}). Keep a copy of that in another safe place.`);
+  },
+  async restore(settings, file) {
+    const { restore } = await import("./backup/restore.js");
+    await restore(settings, file, createLog(settings.logLevel));
+    console.log("The backup is restored. Start Quittance with the same settings.");
+  },
+};
+
+function readArguments() {
+  try {
+    const { values, positionals } = parseArgs({
+      allowPositionals: true,
+      options: { help: { type: "boolean", short: "h" }, version: { type: "boolean" } },
+    });
+    const [name, file] = positionals;
+    if (values.help || name === undefined) return { ...values, command: serve };
+    if (!Object.hasOwn(fileCommands, name)) throw new Error(`There is no command named ${name}.`);
+    if (positionals.length !== 2) throw new Error(`${name} takes the name of one file.`);
+    return { ...values, command: fileCommands[name], file };
+  } catch (error) {
+    console.error(`${error.message}\n\n${HELP}`);
+    return process.exit(2);
+  }
+}
+
+const { help, version, command, file } = readArguments();
+if (help) console.log(HELP);
+else if (version) console.log(JSON.parse(fs.readFileSync(besidePackage("package.json"))).version);
+else {
+  try {
+    process.umask(0o077);
+    await command(readSettings({ ...readEnvFile(), ...process.env }), file);
+  } catch (error) {
+    if (!(error instanceof StartError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
 }

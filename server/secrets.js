@@ -7,14 +7,17 @@ import { StartError } from "./settings.js";
 
 const CIPHER = "aes-256-gcm";
 
-function keyKeptIn(dataDir) {
-  const file = path.join(dataDir, "secret.key");
-  if (!fs.existsSync(file)) {
-    fs.writeFileSync(`${file}.new`, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
-    fs.renameSync(`${file}.new`, file);
-    flushToDisk(dataDir);
-  }
-  return fs.readFileSync(file, "utf8").trim();
+const keyFile = (dataDir) => path.join(dataDir, "secret.key");
+
+const keyAtHand = ({ secretKey, dataDir }) =>
+  secretKey ?? (fs.existsSync(keyFile(dataDir)) && fs.readFileSync(keyFile(dataDir), "utf8").trim());
+
+function makeKey({ dataDir }) {
+  const [file, key] = [keyFile(dataDir), randomBytes(32).toString("hex")];
+  fs.writeFileSync(`${file}.new`, key, { mode: 0o600, flush: true });
+  fs.renameSync(`${file}.new`, file);
+  flushToDisk(dataDir);
+  return key;
 }
 
 function secretsFrom(secretKey) {
@@ -38,21 +41,35 @@ function secretsFrom(secretKey) {
   };
 }
 
+const fingerprintOf = (key) => secretsFrom(key).fingerprint("key check");
+
+export const findKeyFingerprint = async (db) =>
+  (await db.row(sql`select key_fingerprint as fingerprint from installation`))?.fingerprint;
+
+/** Holds off other starts until the transaction ends, and gives the key's fingerprint if there is one yet. */
+export async function lockInstallation(tx) {
+  // This mode does not wait for a running backup.
+  await tx.rows(sql`lock table installation in exclusive mode`);
+  return findKeyFingerprint(tx);
+}
+
+/** The key from the settings or the data folder, if it is the one with this fingerprint. */
+export function fittingKey(settings, fingerprint, subject) {
+  const key = keyAtHand(settings);
+  if (key && fingerprintOf(key) === fingerprint) return key;
+  throw new StartError(
+    `SECRET_KEY (or secret.key in DATA_DIR) must be the key that this ${subject} was made with.`,
+  );
+}
+
 /** Encryption under the installation's key, once that key is known to fit the database. */
-export function openSecrets(db, { secretKey, dataDir }) {
+export function openSecrets(db, settings) {
   return db.transaction(async (tx) => {
     // Servers that start together must agree on one key.
-    await tx.rows(sql`lock table installation`);
-    const secrets = secretsFrom(secretKey ?? keyKeptIn(dataDir));
-    const fingerprint = secrets.fingerprint("key check");
-    await tx.rows(
-      sql`insert into installation (key_fingerprint) values (${fingerprint}) on conflict do nothing`,
-    );
-    if (!(await tx.row(sql`select from installation where key_fingerprint = ${fingerprint}`))) {
-      throw new StartError(
-        "SECRET_KEY (or secret.key in DATA_DIR) is not the key that this database was made with.",
-      );
-    }
-    return secrets;
+    const fingerprint = await lockInstallation(tx);
+    if (fingerprint) return secretsFrom(fittingKey(settings, fingerprint, "database"));
+    const key = keyAtHand(settings) || makeKey(settings);
+    await tx.rows(sql`insert into installation (key_fingerprint) values (${fingerprintOf(key)})`);
+    return secretsFrom(key);
   });
 }

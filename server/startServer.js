@@ -1,13 +1,13 @@
 import { once } from "node:events";
-import fs from "node:fs";
-import { promisify } from "node:util";
 import express from "express";
 import { createSessionFinder } from "./accounts/sessions.js";
 import { createThrottles } from "./accounts/throttles.js";
+import { prepareDataDir } from "./dataDir.js";
 import { openDatabase } from "./db/database.js";
 import { migrate } from "./db/migrate.js";
 import { features } from "./features.js";
 import { apiRouter } from "./http/apiRouter.js";
+import { closeGently } from "./http/closeGently.js";
 import { webApp } from "./http/webApp.js";
 import { createJobQueue } from "./jobs/jobQueue.js";
 import { createLog } from "./log.js";
@@ -27,6 +27,8 @@ async function listen(services) {
   app.use("/api", apiRouter(fromFeatures("routes"), services)).use(webApp(settings));
 
   const server = app.listen(settings.port, settings.host);
+  // Longer than proxies and phones keep an idle connection, so that none is closed just as they use it.
+  server.keepAliveTimeout = 125_000;
   await once(server, "listening").catch((error) => {
     throw new StartError(`PORT ${settings.port} on HOST ${settings.host} cannot be used (${error.code}).`);
   });
@@ -41,13 +43,7 @@ export async function startServer(settings) {
     while (closers.length) await closers.pop()();
   }
 
-  try {
-    fs.mkdirSync(settings.dataDir, { recursive: true });
-    fs.chmodSync(settings.dataDir, 0o700);
-  } catch (error) {
-    throw new StartError(`DATA_DIR ${settings.dataDir} cannot be used (${error.code}).`);
-  }
-
+  prepareDataDir(settings.dataDir);
   try {
     const db = await openDatabase(settings, log);
     closers.push(db.close);
@@ -70,8 +66,11 @@ export async function startServer(settings) {
     await jobs.start(fromFeatures("jobs"), services);
 
     const server = await listen(services);
-    closers.push(promisify(server.close.bind(server)));
-    return { port: server.address().port, services, stop };
+    closers.push(() => closeGently(server));
+    const { port } = server.address();
+    // With PORT=0 the system picks the port.
+    settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
+    return { port, services, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -1,11 +1,17 @@
 import pg from "pg";
+import { StartError } from "../settings.js";
 
 const { builtins } = pg.types;
-const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+
+const SESSION_SETTINGS = "set time zone 'UTC'; set datestyle = 'ISO'; set jit = off";
+
+/** "2027-01-07 09:30:00.5+00" becomes "2027-01-07T09:30:00.500Z". Sessions are in UTC, so no Date is needed. */
+const isoInstant = (text) =>
+  `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, "0").slice(0, 3)}Z`;
 
 // Rows come out as the API gives them: ISO instants, calendar dates untouched by any zone, and cents as numbers.
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, isoInstant);
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 
@@ -19,20 +25,35 @@ function prepared({ text, values }) {
 
 function queriesOn(connection) {
   const rows = async (statement) => (await connection.query(prepared(statement))).rows;
-  return { connection, rows, row: async (statement) => (await rows(statement))[0] };
+  return { connection, rows, run: rows, row: async (statement) => (await rows(statement))[0] };
 }
 
 async function inTransaction(pool, work) {
   const client = await pool.connect();
+  const queries = queriesOn(client);
   const followUps = [];
+  const underWay = [];
+  function awaitAtCommit(answer) {
+    answer.catch(() => {});
+    underWay.push(answer);
+  }
+
   let result;
   try {
-    await client.query("begin");
-    result = await work({ ...queriesOn(client), afterCommit: (followUp) => followUps.push(followUp) });
-    await client.query("commit");
+    awaitAtCommit(client.query("begin"));
+    result = await work({
+      ...queries,
+      run: (statement) => awaitAtCommit(queries.rows(statement)),
+      afterCommit: (followUp) => followUps.push(followUp),
+    });
+    const { command } = (await Promise.all([...underWay, client.query("commit")])).at(-1);
+    // After a failed statement PostgreSQL answers a commit by rolling back, with no error.
+    if (command !== "COMMIT") throw new Error("The transaction was rolled back.");
   } catch (error) {
     // Releasing with an error discards the connection.
     await client.query("rollback").then(() => client.release(), client.release);
+    // If a statement that was not waited for failed, that is the cause.
+    await Promise.all(underWay);
     throw error;
   }
   client.release();
@@ -41,29 +62,45 @@ async function inTransaction(pool, work) {
 }
 
 async function locateDatabase({ databaseUrl, dataDir }) {
-  if (databaseUrl) return { poolOptions: { connectionString: databaseUrl } };
+  if (databaseUrl)
+    return { poolOptions: { connectionString: databaseUrl, keepAlive: true, idleTimeoutMillis: 300_000 } };
   const { openEmbeddedDatabase } = await import("./embeddedDatabase.js");
   return openEmbeddedDatabase(dataDir);
 }
 
+async function checkUsable(pool) {
+  const { rows } = await pool.query("show server_encoding").catch((error) => {
+    throw new StartError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
+  });
+  if (rows[0].server_encoding !== "UTF8")
+    throw new StartError("DATABASE_URL must name a database whose encoding is UTF8.");
+}
+
 /**
- * `rows` and `row` run a statement made with the `sql` tag. `transaction(work)` hands `work` the same two, and
- * `afterCommit`. Inside it use only those: the embedded database has one connection.
+ * `rows`, `row` and `run` take a statement made with the `sql` tag. `transaction(work)` hands `work` the same
+ * three, and `afterCommit`. Inside it use only those: the embedded database has one connection. There `run` saves
+ * a round trip: it sends its statement in order without waiting, and a failure fails the transaction.
  */
 export async function openDatabase(settings, log) {
   const source = await locateDatabase(settings);
-  const pool = new pg.Pool({ connectionTimeoutMillis: 15_000, ...source.poolOptions });
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: 15_000,
+    pipeline: true,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+    ...source.poolOptions,
+  });
   // A lost connection fails its query and is replaced. Unheard, these events would end the process.
   pool.on("connect", (client) =>
     client.on("error", (error) => log.warn({ error }, "database connection lost")),
   );
   pool.on("error", () => {});
-  return {
-    ...queriesOn(pool),
-    transaction: (work) => inTransaction(pool, work),
-    async close() {
-      await pool.end();
-      await source.close?.();
-    },
-  };
+  async function close() {
+    await pool.end();
+    await source.close?.();
+  }
+  await checkUsable(pool).catch(async (error) => {
+    await close();
+    throw error;
+  });
+  return { ...queriesOn(pool), transaction: (work) => inTransaction(pool, work), close };
 }

@@ -3,8 +3,8 @@ import { limits } from "../../rules/limits.js";
 
 export const tidyJob = {
   name: "tidy",
-  cron: "17 8 * * *",
-  async run(_data, { db }) {
+  cron: "17 * * * *",
+  async run(_data, { db, settings }) {
     await db.rows(sql`delete from email_codes where expires_at < now()`);
     await db.rows(sql`
       delete from idempotency_keys where created_at < now() - make_interval(days => ${limits.idempotencyKey.days})`);
@@ -12,5 +12,7 @@ export const tidyJob = {
     await db.rows(sql`
       delete from sessions
       where not membership_ended and last_used_at < now() - make_interval(days => ${limits.sessionIdleDays})`);
+    // The embedded database has no autovacuum.
+    if (!settings.databaseUrl) await db.rows(sql`vacuum analyze`);
   },
 };

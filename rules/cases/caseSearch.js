@@ -11,15 +11,31 @@ export const isNumberWord = (word) => word.startsWith(NUMBER_MARK);
 
 const mostTellingFirst = (a, b) => isNumberWord(b) - isNumberWord(a) || b.length - a.length;
 
+const hasDigit = (word) => /\d/.test(word);
+
 const squeezed = (text) => searchWords(text).join("");
+
+// Some characters unfold into many letters, and an index word must stay short.
+const LONGEST_NUMBER = /^.{0,40}/u;
+
+export const SEARCHED_FIELDS = ["debtorName", "jointDebtorName", "caseNumber"];
+
+function searchedParts({ debtorName, jointDebtorName, caseNumber }) {
+  const spellings = new Set(caseNumber ? [caseNumber, caseNumberKey(caseNumber) ?? caseNumber] : []);
+  return {
+    names: searchWords(`${debtorName} ${jointDebtorName ?? ""}`),
+    numbers: [...spellings].map((spelling) => LONGEST_NUMBER.exec(squeezed(spelling))[0]),
+  };
+}
 
 const endingsOf = (text) => [...text].map((_, start, letters) => NUMBER_MARK + letters.slice(start).join(""));
 
+const indexWordsOf = (names, numbers) => names.concat(...numbers.map(endingsOf)).sort();
+
 /** The words of both names, and every ending of the case number so that any fragment of it starts one. Sorted. */
-export function caseIndexWords({ debtorName, jointDebtorName, caseNumber }) {
-  const spellings = caseNumber ? [caseNumber, caseNumberKey(caseNumber) ?? ""] : [];
-  const names = searchWords(`${debtorName} ${jointDebtorName ?? ""}`);
-  return [...new Set([...names, ...spellings.map(squeezed).flatMap(endingsOf)])].sort();
+export function caseIndexWords(record) {
+  const { names, numbers } = searchedParts(record);
+  return [...new Set(indexWordsOf(names, numbers))];
 }
 
 /**
@@ -34,22 +50,24 @@ export function queryReadings(query) {
     words,
     [NUMBER_MARK + words.join("")],
     key && [NUMBER_MARK + squeezed(key)],
-    !key &&
-      words.some((word) => !/\d/.test(word)) &&
-      words.map((word) => (/\d/.test(word) ? NUMBER_MARK + word : word)),
+    !key && !words.every(hasDigit) && words.map((word) => (hasDigit(word) ? NUMBER_MARK + word : word)),
   ];
   const distinct = new Map(readings.filter(Boolean).map((terms) => [terms.join(" "), terms]));
   return [...distinct.values()].map((terms) => [...new Set(terms)].sort(mostTellingFirst));
 }
 
-const indexWordsByCase = new WeakMap();
+const partsByCase = new WeakMap();
 
 /** The index word by which a query finds a case, if it does. */
 export function matchedWord(record, readings) {
-  if (!indexWordsByCase.has(record)) indexWordsByCase.set(record, caseIndexWords(record));
-  const words = indexWordsByCase.get(record);
+  if (!partsByCase.has(record)) partsByCase.set(record, searchedParts(record));
+  const { names, numbers } = partsByCase.get(record);
+  // Endings are the costly part, so they are made only of a number that holds a term.
+  const holdsTerm = (number) =>
+    readings.some((terms) => terms.some((term) => isNumberWord(term) && number.includes(term.slice(1))));
+  const words = indexWordsOf(names, numbers.filter(holdsTerm));
   const fitting = readings.filter((terms) => startsWords(terms, words));
-  return fitting.length ? words.find((word) => fitting.some(([first]) => word.startsWith(first))) : undefined;
+  return words.find((word) => fitting.some(([first]) => word.startsWith(first)));
 }
 
 export const newestFirst = (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);

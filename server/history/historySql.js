@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 
 export const recordHistory = (db, actor, { caseId, kind, recordId, action, title, changes = [] }) =>
-  db.rows(sql`
+  db.run(sql`
     insert into history (firm_id, case_id, kind, record_id, action, title, changes, author_id, author_name)
     values (${actor.firmId}, ${caseId}, ${kind}, ${recordId}, ${action}, ${title}, ${JSON.stringify(changes)},
       ${actor.id}, ${actor.displayName})`);

@@ -8,7 +8,7 @@ const inKeyOrder = (_key, value) =>
   isMap(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b))) : value;
 
 const keepAnswer = (tx, actor, { key, fingerprint, answer, caseId }) =>
-  tx.rows(sql`
+  tx.run(sql`
     insert into idempotency_keys (firm_id, user_id, key, fingerprint, answer, case_id)
     values (${actor.firmId}, ${actor.id}, ${key}, ${fingerprint}, ${answer}, ${caseId})`);
 

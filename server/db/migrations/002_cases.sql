@@ -37,7 +37,7 @@ create table case_words (
   firm_id uuid not null,
   word text collate "C" not null,
   case_id uuid not null,
-  names text collate "C" not null,
+  names text collate "C",
   primary key (firm_id, word, case_id) include (names)
 );
 
@@ -73,6 +73,7 @@ create table notes (
   primary key (firm_id, id),
   foreign key (firm_id, case_id) references cases on delete cascade
 );
+create index notes_oldest on notes (firm_id, created_at, id);
 create index notes_by_case on notes (firm_id, case_id, created_at, id);
 
 create table history (

@@ -4,7 +4,7 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 /** An SMTP server on this computer that keeps what it is sent. It emits "mail" for each message. */
-export async function startMailCatcher() {
+export async function startMailCatcher(port = 0) {
   const events = new EventEmitter().setMaxListeners(0);
   const unread = [];
   const smtp = new SMTPServer({
@@ -22,7 +22,7 @@ export async function startMailCatcher() {
   });
   // A server that is killed mid-message resets its connection.
   smtp.on("error", () => {});
-  const listener = smtp.listen(0, "127.0.0.1");
+  const listener = smtp.listen(port, "127.0.0.1");
   await once(listener, "listening");
 
   /** The oldest unread message to an address, waiting for one if need be. */

@@ -21,7 +21,7 @@ async function copyEmptyDatabase(dataDir) {
   fs.cpSync(EMPTY_DATA_DIR, dataDir, { recursive: true });
 }
 
-async function administer(serverUrl, statement) {
+export async function administer(serverUrl, statement) {
   const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

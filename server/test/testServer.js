@@ -21,6 +21,13 @@ export const aCase = (changes) => ({
 
 export const newAddress = () => `${randomUUID()}@example.com`;
 
+/** Skips the sign-up's mail and slow hash. Gives `{ token, user }`. */
+export async function insertSignedInUser(db, displayName, membership) {
+  const { id } = await insertUser(db, { email: newAddress(), displayName, passwordHash });
+  if (membership) await admitMember(db, membership.firmId, id, membership);
+  return startSession(db, id);
+}
+
 /** The real server on a free port, with an empty database and a mail catcher. */
 export async function startTestServer(environment) {
   const [storage, mail] = await Promise.all([scratchStorage(), startMailCatcher()]);
@@ -33,9 +40,7 @@ export async function startTestServer(environment) {
 
   /** A signed-in client with its `user` and `password`, in no firm unless a membership is given. */
   async function newUser(displayName, membership) {
-    const { id } = await insertUser(db, { email: newAddress(), displayName, passwordHash });
-    if (membership) await admitMember(db, membership.firmId, id, membership);
-    const { token, user } = await startSession(db, id);
+    const { token, user } = await insertSignedInUser(db, displayName, membership);
     return { ...apiClient(origin, token), user, password };
   }
 

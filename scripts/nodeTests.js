@@ -9,7 +9,7 @@ const testsIn = (folder) =>
     .filter((name) => name.endsWith(".test.js"))
     .map((name) => path.join(folder, name));
 
+// The embedded database is WebAssembly, and optimising it costs a short test more than it saves.
+const flags = ["--liftoff-only", "--test", "--test-reporter=spec"];
 const files = process.argv.slice(2).flatMap(testsIn);
-process.exit(
-  spawnSync(process.execPath, ["--test", "--test-reporter=spec", ...files], { stdio: "inherit" }).status ?? 1,
-);
+process.exit(spawnSync(process.execPath, [...flags, ...files], { stdio: "inherit" }).status ?? 1);

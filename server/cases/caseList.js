@@ -49,11 +49,14 @@ export async function listCases({ db, actor, req }) {
     return word !== undefined && (row.word ?? word) === word;
   }
 
+  // One term's scan from the start of the index is exact, and meets each case's first word first.
+  const isExact = !q || (!sort && !cursor && readings.every((terms) => terms.length === 1));
+
   const found = new Map();
   let after = readCursor(cursor, order.cursor) ?? order.start;
   for (let count = limit + 1; after && found.size <= limit; count *= 2) {
     const rows = await order.scan(db, actor, readings, { filters, after, count });
-    for (const row of q ? rows.filter(belongs) : rows) found.set(row.id, row);
+    for (const row of rows) if (!found.has(row.id) && (isExact || belongs(row))) found.set(row.id, row);
     after = rows.length === count && order.placeOf(rows.at(-1));
   }
   const page = pageOf([...found.values()], limit, order.placeOf);

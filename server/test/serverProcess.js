@@ -12,7 +12,7 @@ process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
  * address that it prints.
  */
 export function launch(script, environment, { args = [], cwd = import.meta.dirname } = {}) {
-  const child = spawn(process.execPath, [script, ...args], { cwd, env: environment });
+  const child = spawn(process.execPath, [...process.execArgv, script, ...args], { cwd, env: environment });
   running.add(child);
   let output = "";
   for (const stream of [child.stdout, child.stderr])

@@ -76,10 +76,11 @@ const withValue = (fields, [name, ...rest], value) => ({
   [name]: rest.length ? withValue(fields[name], rest, value) : value,
 });
 
-function describedFields({ path }) {
+/** The fields that a route may take, besides those in the sample firm's call to it. */
+function describedFields({ path }, body) {
+  if (/^\/(auth|me)\b/.test(path) && !body?.email) return Object.values(accountForms).flatMap(Object.keys);
   const kinds = Object.values(recordKinds).filter(({ collection }) => path.split("/").includes(collection));
-  const forms = /^\/(auth|me)\b/.test(path) ? Object.values(accountForms) : kinds.map(({ fields }) => fields);
-  return Object.keys(Object.assign({}, ...forms));
+  return kinds.flatMap(({ fields }) => Object.keys(fields));
 }
 
 /** Each spoils one part of a call that is otherwise good, so that the bad value gets as far as it can. */
@@ -96,7 +97,7 @@ function faultsFor(route, { path, body }) {
     );
   const places = [
     ...placesIn(fieldsOf(body) ?? {}),
-    ...["id", "constructor", ...describedFields(route)].map((name) => [name]),
+    ...["id", "constructor", ...describedFields(route, body)].map((name) => [name]),
   ];
   const inBody = fc.record({ place: fc.constantFrom(...places), value: oddValue });
   const hasBody = ["POST", "PUT"].includes(route.method);

@@ -28,14 +28,16 @@ const textsIn = (...columns) =>
   [...new Set(server.rows.flatMap(({ row }) => columns.map((column) => row[column])))].filter(
     (value) => typeof value === "string",
   );
-const firmIds = textsIn("id");
+const firmIds = new Set(textsIn("id"));
 const firmSecrets = textsIn("debtor_name", "email", "invite_code", "text").filter((text) => text.length > 8);
-const foundIn = (text, marks) => marks.filter((mark) => text.includes(mark));
+const idsIn = (text) => (text.match(/\w{8}(-\w{4}){3}-\w{12}/g) ?? []).filter((id) => firmIds.has(id));
+const secretsIn = (text) => firmSecrets.filter((secret) => text.includes(secret));
+const idsOrSecretsIn = (text) => [...idsIn(text), ...secretsIn(text)];
 const asText = (body) => (Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body));
 
 /** What the other firm sends comes back to it, so that must hold none of this firm's words. */
 function reworded(value) {
-  if (typeof value === "string") return foundIn(value, firmSecrets).length ? "rival@example.com" : value;
+  if (typeof value === "string") return secretsIn(value).length ? "rival@example.com" : value;
   if (value?.constructor !== Object) return value;
   return Object.fromEntries(Object.entries(value).map(([name, inner]) => [name, reworded(inner)]));
 }
@@ -88,19 +90,18 @@ test("another firm, using this firm's ids in path, query and body, gets and chan
   const rowsNamingTheFirm = async () =>
     (await allRows(db))
       .map(asText)
-      .filter((text) => foundIn(text, firmIds).length)
+      .filter((text) => idsIn(text).length)
       .sort();
   const before = { rows: await rowsNamingTheFirm(), files: allFiles(settings.filesDir) };
 
-  async function attempt(route, path, body, marks) {
+  async function attempt(route, path, body, leaksIn = idsOrSecretsIn) {
     const client = route.access ? await server.signedInAs(rival) : rival;
     const answer = await client.send(route.method, path, body);
     assert.ok(answer.status < 500, `${route.method} ${path} answered ${answer.status}`);
-    assert.deepEqual(foundIn(asText(answer.body), marks), [], `${route.method} ${path} gave data away`);
+    assert.deepEqual(leaksIn(asText(answer.body)), [], `${route.method} ${path} gave data away`);
     return answer.status;
   }
 
-  const marks = [...firmIds, ...firmSecrets];
   const queries = textsIn("case_id").map((caseId) => new URLSearchParams({ caseId, firmId }));
   const inOwnCase = (path) => path.replace(/^\/cases\/[^/]+\//, `/cases/${ownCase.id}/`);
   for (const route of guardedRoutes) {
@@ -108,14 +109,14 @@ test("another firm, using this firm's ids in path, query and body, gets and chan
       // Whoever holds the invite code may join, and each firm has ids of its own.
       const body =
         given && bodyLike(given, { ...reworded(fieldsOf(given)), id: undefined, inviteCode: undefined });
-      const status = await attempt(route, path, body, marks);
+      const status = await attempt(route, path, body);
       if (namesARecord(route))
         assert.ok(status >= 400 && status !== 409, `${route.method} ${path} answered ${status}`);
-      if (inOwnCase(path) !== path && (index === 0 || foundIn(inOwnCase(path), firmIds).length))
-        await attempt(route, inOwnCase(path), body, marks);
-      if (body?.caseId && index === 0) await attempt(route, path, { ...body, caseId: ownCase.id }, marks);
+      if (inOwnCase(path) !== path && (index === 0 || idsIn(inOwnCase(path)).length))
+        await attempt(route, inOwnCase(path), body);
+      if (body?.caseId && index === 0) await attempt(route, path, { ...body, caseId: ownCase.id });
       if (route.method === "GET" && !namesARecord(route))
-        for (const query of queries) await attempt(route, `${path}?${query}`, body, marks);
+        for (const query of queries) await attempt(route, `${path}?${query}`, body);
     }
   }
   assert.deepEqual(await rowsNamingTheFirm(), before.rows);
@@ -127,7 +128,7 @@ test("another firm, using this firm's ids in path, query and body, gets and chan
   await rival.post("/cases", aCase({ id: twinId, debtorName: "Quentin Twin" }));
   for (const route of memberRoutes.filter(namesARecord)) {
     for (const { path, body } of attemptsAt(route, { rows: twinRows, calls: [] }))
-      await attempt(route, path, body, firmSecrets);
+      await attempt(route, path, body, secretsIn);
   }
   await rival.send("DELETE", `/cases/${twinId}`);
   await server.atRest();

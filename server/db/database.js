@@ -32,6 +32,7 @@ async function inTransaction(pool, work) {
   const client = await pool.connect();
   const queries = queriesOn(client);
   const followUps = [];
+  const undoings = [];
   const underWay = [];
   function awaitAtCommit(answer) {
     answer.catch(() => {});
@@ -39,19 +40,24 @@ async function inTransaction(pool, work) {
   }
 
   let result;
+  let mayHaveCommitted = false;
   try {
     awaitAtCommit(client.query("begin"));
     result = await work({
       ...queries,
       run: (statement) => awaitAtCommit(queries.rows(statement)),
       afterCommit: (followUp) => followUps.push(followUp),
+      afterRollback: (undo) => undoings.push(undo),
     });
-    const { command } = (await Promise.all([...underWay, client.query("commit")])).at(-1);
+    mayHaveCommitted = true;
     // After a failed statement PostgreSQL answers a commit by rolling back, with no error.
-    if (command !== "COMMIT") throw new Error("The transaction was rolled back.");
+    mayHaveCommitted = (await client.query("commit")).command === "COMMIT";
+    if (!mayHaveCommitted) throw new Error("The transaction was rolled back.");
+    await Promise.all(underWay);
   } catch (error) {
     // Releasing with an error discards the connection.
     await client.query("rollback").then(() => client.release(), client.release);
+    if (!mayHaveCommitted) for (const undo of undoings) await undo();
     // If a statement that was not waited for failed, that is the cause.
     await Promise.all(underWay);
     throw error;
@@ -78,8 +84,9 @@ async function checkUsable(pool) {
 
 /**
  * `rows`, `row` and `run` take a statement made with the `sql` tag. `transaction(work)` hands `work` the same
- * three, and `afterCommit`. Inside it use only those: the embedded database has one connection. There `run` saves
- * a round trip: it sends its statement in order without waiting, and a failure fails the transaction.
+ * three, and inside it use only those: the embedded database has one connection. In a transaction,
+ * - `run` saves a round trip: it sends its statement in order without waiting, and a failure fails the whole.
+ * - `afterCommit` and `afterRollback` take what is to follow. Neither runs if a commit's answer is lost.
  */
 export async function openDatabase(settings, log) {
   const source = await locateDatabase(settings);

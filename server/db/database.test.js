@@ -41,13 +41,15 @@ test("a transaction fails as a whole, also when the failed statement was not wai
     (tx) => tx.run(insert(1)),
     (tx) => tx.rows(insert(1)).catch(() => {}),
   ]) {
+    const followed = [];
     const attempt = db.transaction(async (tx) => {
-      tx.afterCommit(() => db.run(insert(1)));
+      tx.afterCommit(() => followed.push("commit"));
+      tx.afterRollback(() => followed.push("rollback"));
       await tx.run(insert(1));
       await fail(tx);
     });
     await assert.rejects(attempt);
-    assert.equal(await isStored(1), false);
+    assert.deepEqual([await isStored(1), followed], [false, ["rollback"]]);
   }
 });
 

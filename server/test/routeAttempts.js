@@ -7,9 +7,12 @@ const ROWS_A_TABLE = 8;
 const METHOD_ORDER = ["get", "put", "post", "delete"];
 const stage = ({ method, path }) => METHOD_ORDER.indexOf(method) * 2 + Number(path === "/cases/:id");
 
-/** Every registered route, with those that take data away last. */
+const providers = features.flatMap(({ partners = {} }) => Object.keys(partners));
+
+/** Every registered route, with those that take data away last. A partner's route exists once a partner does. */
 export const allRoutes = features
   .flatMap((feature) => feature.routes ?? [])
+  .filter(({ path }) => providers.length > 0 || !path.includes(":provider"))
   .sort((a, b) => stage(a) - stage(b))
   .map((route) => ({ ...route, method: route.method.toUpperCase() }))
   .map((route) => ({ ...route, title: `${route.method} ${route.path}` }));
@@ -37,7 +40,7 @@ function variedRecords(rows) {
       Object.values(row).map((value) => value === null),
     ];
     const records = (byTable[table] ??= new Map());
-    if (records.size < ROWS_A_TABLE)
+    if (records.size < ROWS_A_TABLE && !records.has(String(shape)))
       records.set(String(shape), { ...(table === "cases" && { caseId: row.id }), ...camelCased(row) });
   }
   return Object.values(byTable).flatMap((records) => [...records.values()]);
@@ -74,7 +77,10 @@ export function recordedCalls(route, { calls }) {
 export function attemptsAt(route, installation) {
   const recorded = recordedCalls(route, installation).slice(0, ROWS_A_TABLE);
   const madeUp = new Map();
-  for (const record of variedRecords(installation.rows)) {
+  for (const record of [
+    ...variedRecords(installation.rows),
+    ...providers.map((provider) => ({ provider })),
+  ]) {
     const path = pathTo(route, record);
     const { firmId, caseId, version } = record;
     const { body } = recorded.find((call) => call.path === path) ?? recorded[0] ?? {};

@@ -20,8 +20,10 @@ export function parseTypedDate(text) {
     .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
     .replace(/\bsept\b/i, "Sep")
     .replace(/[\s/.,\u2010-\u2015-]+/g, " ")
-    .replace(/\b\d\b/g, "0$&")
-    .trim();
+    .trim()
+    // A last single digit is padded only where it is the day: "1/7/2" is an unfinished year.
+    .replace(/\b\d(?= )/g, "0$&")
+    .replace(/^(\d{4} \d\d) (\d)$/, "$1 0$2");
   for (const format of TYPED_FORMATS) {
     const date = moment.utc(parts, format, true);
     if (date.year() >= 1900 && date.year() < 2100) return date.format(CALENDAR_DATE);

@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import { colors } from "../../constants/theme";
+import { layout } from "../common/layout";
+import Panel from "../common/Panel";
+import ProgressMeter from "../common/ProgressMeter";
+import Row from "../common/Row";
+import Words from "../common/Words";
+
+const TITLE = "Required documents";
+
+export default function ChecklistPanel({ progress: { received, total, percent } }) {
+  return (
+    <Panel>
+      <Row>
+        <View style={layout.fill}>
+          <Words weight="bold">{TITLE}</Words>
+          <Words size="small" color={colors.muted}>
+            {total ? `${received} of ${total} received` : "None are required"}
+          </Words>
+        </View>
+        <Words size="display" weight="bold" color={colors.brand}>
+          {`${percent}%`}
+        </Words>
+      </Row>
+      <ProgressMeter label={TITLE} percent={percent} />
+    </Panel>
+  );
+}

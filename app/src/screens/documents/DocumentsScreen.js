@@ -1,0 +1,44 @@
+import CasePage from "../../components/cases/CasePage";
+import Columns from "../../components/common/Columns";
+import { layout } from "../../components/common/layout";
+import Notice from "../../components/common/Notice";
+import Section from "../../components/common/Section";
+import ChecklistPanel from "../../components/documents/ChecklistPanel";
+import NeededList from "../../components/documents/NeededList";
+import OnFileSection from "../../components/documents/OnFileSection";
+import DropZone from "../../components/files/DropZone";
+import { useAddFiles } from "../../hooks/useAddFiles";
+import { useChecklist } from "../../hooks/useChecklist";
+import { useCaseDashboard, useOpenCase } from "../../hooks/useOpenCase";
+import { useWorkspace } from "../../hooks/useSession";
+
+const NO_CHECKLIST_YET = "The checklist appears once this new case has been sent. You can add files now.";
+
+export default function DocumentsScreen({ navigation }) {
+  const { id: caseId } = useOpenCase();
+  const { readOnly } = useWorkspace();
+  const { items, looseUploads, progress } = useChecklist();
+  const hasChecklist = Boolean(useCaseDashboard().summary);
+  const addRow = { label: "Add to checklist", onPress: () => navigation.navigate("NewDocument", { caseId }) };
+
+  return (
+    <DropZone label="Add to this case" onFiles={useAddFiles()} disabled={readOnly} style={layout.fill}>
+      <CasePage>
+        {hasChecklist ? <ChecklistPanel progress={progress} /> : <Notice text={NO_CHECKLIST_YET} />}
+        <Columns
+          first={
+            <Section title="Still needed" action={!readOnly && addRow}>
+              {hasChecklist && !progress.missing && (
+                <Notice tone="green" text="No required document is missing." />
+              )}
+              <NeededList items={items.filter(({ files }) => !files.length)} />
+            </Section>
+          }
+          second={
+            <OnFileSection items={items.filter(({ files }) => files.length)} looseUploads={looseUploads} />
+          }
+        />
+      </CasePage>
+    </DropZone>
+  );
+}

@@ -35,6 +35,7 @@ export default function DropZone({ label, onFiles, disabled, style, children }) 
       {children}
       {isUnderFiles && (
         <View style={[StyleSheet.absoluteFill, styles.outline]}>
+          <View style={[StyleSheet.absoluteFill, styles.veil]} />
           <Row gap={8} style={styles.label}>
             <Icon name="cloud-upload-outline" color={colors.surface} />
             <Words weight="semibold" color={colors.surface} lines={1} style={layout.shrink}>
@@ -57,6 +58,8 @@ const styles = StyleSheet.create({
     borderColor: colors.brand,
     borderRadius: corners.card,
   },
+  // Rows must show through the whole page's zone, to be aimed at.
+  veil: { borderRadius: corners.card, backgroundColor: colors.tint, opacity: 0.6 },
   label: {
     maxWidth: "90%",
     paddingHorizontal: 16,

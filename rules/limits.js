@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024;
 export const limits = {
   jsonBytes: MEGABYTE,
   jsonDepth: 20,
+  upload: { bytes: 25 * MEGABYTE, megapixels: 100, pages: 2000 },
   noteCharacters: 50_000,
   debtsInCase: 10_000,
   searchCharacters: 200,

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import zlib from "node:zlib";
 import { generateSW } from "workbox-build";
+import { copyPdfViewer } from "./copyPdfViewer.js";
 import { appDir, exportRelease } from "./expo.js";
 
 const dist = path.join(appDir, "dist");
@@ -10,9 +11,10 @@ const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 /** Builds the web app into app/dist, with the service worker that keeps it available offline. */
 export async function buildWeb() {
   await exportRelease("--platform", "web");
+  copyPdfViewer(dist);
   await generateSW({
     globDirectory: dist,
-    globPatterns: ["**/*.{html,js,mjs,css,ttf,png,ico}"],
+    globPatterns: ["**/*.{html,js,mjs,css,ttf,png,ico,wasm,pfb,icc}"],
     // The fonts are exported under assets/node_modules, which the default would leave out.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,

@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
+import { documentFeature } from "./documents/documentFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
@@ -18,6 +19,7 @@ import { noteFeature } from "./notes/noteFeature.js";
 export const features = [
   { routes: caseRoutes },
   noteFeature,
+  documentFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes], jobs: [mailJob, tidyJob] },
 ];

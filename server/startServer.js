@@ -27,6 +27,8 @@ async function listen(services) {
   app.use("/api", apiRouter(fromFeatures("routes"), services)).use(webApp(settings));
 
   const server = app.listen(settings.port, settings.host);
+  // Node's five minutes would cut off a large upload on a slow link.
+  server.requestTimeout = 60 * 60_000;
   await once(server, "listening").catch((error) => {
     throw new StartError(`PORT ${settings.port} on HOST ${settings.host} cannot be used (${error.code}).`);
   });

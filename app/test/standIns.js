@@ -51,3 +51,5 @@ jest.mock("expo-crypto", () => {
 jest.mock("../src/services/api/transport", () => ({
   transport: (config) => require("./phone").currentApi().transport(config),
 }));
+
+jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));

@@ -1,5 +1,6 @@
 import { callsThrough } from "../apiClient.js";
 import { seedSampleFirm } from "../sampleFirm/seedSampleFirm.js";
+import { bytesOfPart, readForm } from "./memoryForms.js";
 import { createMemoryServer } from "./memoryServer.js";
 
 /** An in-memory server with the ways to reach it: an axios `transport` for the app, and clients for tests. */
@@ -27,13 +28,15 @@ export function createMemoryApi({ onCode = () => {} } = {}) {
     codeFor,
     state: server.state,
     isReachable: true,
+    bytesOfPart,
     seedSampleFirm: () => seedSampleFirm({ clientFor, codeFor }),
 
     async transport(config) {
       if (!api.isReachable) throw new Error("Network Error");
       const { method, url: path, params: query, data, headers } = config;
       const token = headers.Authorization?.split(" ")[1];
-      const body = typeof data === "string" ? JSON.parse(data) : data;
+      const body =
+        typeof data === "string" ? JSON.parse(data) : data && (await readForm(data, api.bytesOfPart));
       const answer = server.handle({
         method,
         path,

@@ -1,8 +1,9 @@
 import { seedCases } from "./seedCases.js";
+import { seedDocuments } from "./seedDocuments.js";
 import { seedMembers } from "./seedMembers.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [];
+const seeders = [seedDocuments];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

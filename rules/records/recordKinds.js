@@ -1,7 +1,9 @@
 import { caseKind } from "../cases/caseKind.js";
+import { documentKind } from "../documents/documentKind.js";
 import { noteKind } from "../notes/noteKind.js";
 
 export const recordKinds = {
   case: caseKind,
   note: noteKind,
+  document: documentKind,
 };

@@ -25,14 +25,25 @@ function queriesOn(connection) {
 async function inTransaction(pool, work) {
   const client = await pool.connect();
   const followUps = [];
+  const undos = [];
   let result;
   try {
     await client.query("begin");
-    result = await work({ ...queriesOn(client), afterCommit: (followUp) => followUps.push(followUp) });
+    result = await work({
+      ...queriesOn(client),
+      afterCommit: (followUp) => followUps.push(followUp),
+      afterRollback: (undo) => undos.push(undo),
+    });
     await client.query("commit");
   } catch (error) {
     // Releasing with an error discards the connection.
-    await client.query("rollback").then(() => client.release(), client.release);
+    const lost = await client.query("rollback").then(
+      () => undefined,
+      (failure) => failure,
+    );
+    client.release(lost);
+    // On a lost connection the commit may have gone through, so nothing is undone.
+    if (!lost) for (const undo of undos) await undo();
     throw error;
   }
   client.release();
@@ -48,7 +59,7 @@ async function locateDatabase({ databaseUrl, dataDir }) {
 
 /**
  * `rows` and `row` run a statement made with the `sql` tag. `transaction(work)` hands `work` the same two, and
- * `afterCommit`. Inside it use only those: the embedded database has one connection.
+ * `afterCommit` and `afterRollback`. Inside it use only those: the embedded database has one connection.
  */
 export async function openDatabase(settings, log) {
   const source = await locateDatabase(settings);

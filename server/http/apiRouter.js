@@ -12,6 +12,7 @@ import { sendAnswer, sendProblem } from "./replies.js";
  * - `permission`: what that member must be allowed (rules/permissions.js).
  * - `status`: of a success; by default 200.
  * - `readBody(req, res, services)`: by default JSON.
+ * - `release(req, services)`: clears up after a known caller's write, whatever came of it, before the answer.
  * - `send(result, req, res)`: for a GET whose answer is not JSON.
  *
  * `request` is the services plus `{ req, actor, params, body }`. A known caller's write runs as an
@@ -26,11 +27,16 @@ async function serve(route, services, req, res) {
   if (route.permission) demand(actor, route.permission);
 
   const isWrite = route.method !== "get";
-  const body = isWrite ? await readBody(req, res, services) : undefined;
-  const request = { ...services, req, actor, params: req.params, body };
-  if (isWrite && actor) return sendAnswer(req, res, status, await idempotentWrite(route, request));
+  const readRequest = async () => {
+    const body = isWrite ? await readBody(req, res, services) : undefined;
+    return { ...services, req, actor, params: req.params, body };
+  };
+  if (isWrite && actor) {
+    const written = readRequest().then((request) => idempotentWrite(route, request));
+    return sendAnswer(req, res, status, await written.finally(() => route.release?.(req, services)));
+  }
 
-  const result = await route.handle(request);
+  const result = await route.handle(await readRequest());
   return route.send ? route.send(result, req, res) : sendAnswer(req, res, status, JSON.stringify(result));
 }
 

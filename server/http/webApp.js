@@ -14,6 +14,8 @@ function securityHeaders(publicUrl) {
       directives: {
         fontSrc: ["'self'"],
         imgSrc: ["'self'", "data:", "blob:"],
+        // The PDF viewer decodes scans with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         // Over plain HTTP the app must still load, to say that it needs HTTPS.
         upgradeInsecureRequests: null,

@@ -3,7 +3,8 @@ import { oldestFirstPage } from "../http/paging.js";
 import { foundById } from "./foundById.js";
 import { createRecord, deleteRecord, updateRecord } from "./versionedWrite.js";
 
-const versionIn = ({ version }) => (version === undefined ? undefined : Number(String(version) || NaN));
+export const versionIn = ({ version }) =>
+  version === undefined ? undefined : Number(String(version) || NaN);
 
 /** Read one, create, save and delete, for a store's kind of record. */
 export function recordRoutes(store) {

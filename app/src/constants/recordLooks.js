@@ -2,4 +2,11 @@
 export const recordLooks = {
   case: { icon: "create-outline", editScreen: ({ caseId }) => ["EditCase", { caseId }] },
   note: { icon: "reader-outline", editScreen: ({ caseId, recordId }) => ["EditNote", { caseId, recordId }] },
+  document: {
+    icon: "document-attach-outline",
+    editScreen: ({ caseId, recordId, patch }) => [
+      patch?.upload ? "Document" : "EditDocument",
+      { caseId, recordId },
+    ],
+  },
 };

@@ -1,4 +1,8 @@
 import OverviewScreen from "../screens/cases/OverviewScreen";
+import DocumentsScreen from "../screens/documents/DocumentsScreen";
 
 /** A case's own tabs. Their paths follow /cases/:caseId. */
-export const caseTabs = [{ name: "Overview", path: "", icon: "reader", component: OverviewScreen }];
+export const caseTabs = [
+  { name: "Overview", path: "", icon: "reader", component: OverviewScreen },
+  { name: "Documents", path: "documents", icon: "folder", component: DocumentsScreen },
+];

@@ -3,6 +3,8 @@ import YourProfileScreen from "../screens/account/YourProfileScreen";
 import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
+import DocumentScreen from "../screens/documents/DocumentScreen";
+import EditDocumentScreen from "../screens/documents/EditDocumentScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
@@ -16,6 +18,24 @@ export const stackScreens = [
   { name: "Case", path: "cases/:caseId", component: CaseNavigator, tabs: caseTabs },
   { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
+  {
+    name: "NewDocument",
+    title: "Add to checklist",
+    path: "cases/:caseId/documents/new",
+    component: EditDocumentScreen,
+  },
+  {
+    name: "Document",
+    title: "Document",
+    path: "cases/:caseId/documents/:recordId",
+    component: DocumentScreen,
+  },
+  {
+    name: "EditDocument",
+    title: "Edit document",
+    path: "cases/:caseId/documents/:recordId/edit",
+    component: EditDocumentScreen,
+  },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

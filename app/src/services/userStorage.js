@@ -1,5 +1,6 @@
 import { storageUnder } from "../sync/storedValues";
 import { deviceStorage } from "./deviceStorage";
+import { wipeViewedFiles, wipeWaitingFiles } from "./files/userFiles";
 import { forgetSharedCopy, shareAmongTabs } from "./tabs";
 
 // Everything of a user's is stored under "quittance/data/<server>/<user>/<firm>/".
@@ -16,7 +17,7 @@ export const openUserStorage = (scope) => shareAmongTabs(scope, storageUnder(dev
 const removeUnder = async (prefix) => deviceStorage.remove(await deviceStorage.keys(prefix));
 
 /** Removes what the server can give again. */
-export const wipeCache = (scope) => removeUnder(`${scope}cache/`);
+export const wipeCache = (scope) => Promise.all([removeUnder(`${scope}cache/`), wipeViewedFiles(scope)]);
 
 export const wipeDrafts = (scope) => removeUnder(`${scope}drafts/`);
 
@@ -24,6 +25,7 @@ export async function wipeEverything(scope) {
   await wipeCache(scope);
   await forgetSharedCopy(scope);
   await removeUnder(scope);
+  await wipeWaitingFiles(scope);
 }
 
 /** At sign-in: other people's caches go and their unsent edits stay; a firm that this user has left goes whole. */

@@ -88,7 +88,8 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
     unreadable,
     catchUp: () => exclusively(() => {}),
     add: (edit) => exclusively(() => add(edit)),
-    settle: (entry, version) => ifStillFirst(entry, (current) => settle(current, version)),
+    settle: (entry, version, landing) =>
+      ifStillFirst(entry, (current) => settle({ ...current, ...landing }, version)),
     park: (entry, refusal) => ifStillFirst(entry, (current) => store.write({ ...current, refusal })),
 
     /** Freezes an entry before its first request, and returns it as it must be sent. */

@@ -47,7 +47,8 @@ export function createSender({ outbox, connection, tabs, clock, onServerCopy, on
     // The server's copy is stored first, so a crash here causes only a harmless repeat.
     if (record || !refusal)
       await onServerCopy({ kind: entry.kind, id: entry.recordId, caseId: entry.caseId, record });
-    await (refusal ? outbox.park(entry, refusal) : outbox.settle(entry, record?.version));
+    const landing = syncedKinds[entry.kind].landedOn(entry, record);
+    await (refusal ? outbox.park(entry, refusal) : outbox.settle(entry, record?.version, landing));
     troubles.delete(entry.id);
   }
 

@@ -1,4 +1,5 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
+import { documentSync } from "./documentSync.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";
@@ -25,6 +26,8 @@ const usually = (kind) => ({
   startsWith: () => ({}),
   /** The record that an id names before anyone has saved it, for a kind that is never created. */
   blank: () => undefined,
+  /** The `{ recordId, baseVersion }` of another record, when the server applied the entry to that one. */
+  landedOn: () => undefined,
 });
 
 /** Where a kind of record syncs differently from the usual. */
@@ -35,6 +38,7 @@ const particulars = {
     absorbs: (earlier, later) => !(earlier.patch.status && later.patch.status),
   },
   note: { startsWith: (user) => ({ authorId: user.id, authorName: user.displayName }) },
+  document: documentSync(awaitsItsCase),
 };
 
 export const syncedKinds = Object.fromEntries(

@@ -18,7 +18,7 @@ export default function FilterTabs({ label, options, value, onChange }) {
         const isChosen = option.value === value;
         return (
           <Tappable
-            key={option.label}
+            key={option.value ?? option.label}
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}

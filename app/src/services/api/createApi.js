@@ -34,13 +34,15 @@ export function createApi({ server, token, transport, onSessionEnd }) {
   });
 
   return {
-    send: ({ method = "GET", path, query, body, key, etag }) =>
+    send: ({ method = "GET", path, query, body, key, etag, options }) =>
       client.request({
         method,
         url: path,
         params: query,
         data: body,
         headers: { "Idempotency-Key": key, "If-None-Match": etag },
+        // For files: see services/files/transfers.js.
+        ...options,
       }),
   };
 }

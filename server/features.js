@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
 import { debtFeature } from "./debts/debtFeature.js";
+import { documentFeature } from "./documents/documentFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
 import { historyFeature } from "./history/historyFeature.js";
@@ -25,6 +26,7 @@ export const features = [
   noteFeature,
   workflowFeature,
   debtFeature,
+  documentFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   integrationFeature,

@@ -29,6 +29,8 @@ async function listen(services) {
   const server = app.listen(settings.port, settings.host);
   // Longer than proxies and phones keep an idle connection, so that none is closed just as they use it.
   server.keepAliveTimeout = 125_000;
+  // Node's five minutes would cut off a large upload on a slow link.
+  server.requestTimeout = 60 * 60_000;
   await once(server, "listening").catch((error) => {
     throw new StartError(`PORT ${settings.port} on HOST ${settings.host} cannot be used (${error.code}).`);
   });

@@ -1,6 +1,7 @@
 import { memoryAccounts } from "./memoryAccounts.js";
 import { memoryCases } from "./memoryCases.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
+import { memoryDocuments } from "./memoryDocuments.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
-export const memoryFeatures = [memoryAccounts, memoryCases, memoryWorkflow];
+export const memoryFeatures = [memoryAccounts, memoryCases, memoryWorkflow, memoryDocuments];

@@ -1,9 +1,10 @@
 import { seedCases } from "./seedCases.js";
+import { seedDocuments } from "./seedDocuments.js";
 import { seedMembers } from "./seedMembers.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow];
+const seeders = [seedWorkflow, seedDocuments];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -1,5 +1,6 @@
 import { caseKind } from "../cases/caseKind.js";
 import { debtKind } from "../debts/debtKind.js";
+import { documentKind } from "../documents/documentKind.js";
 import { noteKind } from "../notes/noteKind.js";
 import { sectionKind } from "../workflow/sectionKind.js";
 
@@ -8,4 +9,5 @@ export const recordKinds = {
   note: noteKind,
   section: sectionKind,
   debt: debtKind,
+  document: documentKind,
 };

@@ -10,4 +10,11 @@ export const recordLooks = {
     ],
   },
   debt: { icon: "card-outline", editScreen: ({ caseId, recordId }) => ["EditDebt", { caseId, recordId }] },
+  document: {
+    icon: "document-attach-outline",
+    editScreen: ({ caseId, recordId, patch }) => [
+      patch?.upload ? "Document" : "EditDocument",
+      { caseId, recordId },
+    ],
+  },
 };

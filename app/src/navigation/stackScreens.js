@@ -8,6 +8,8 @@ import { firmSettings } from "../screens/firm/firmSettings";
 import FirmSettingsScreen from "../screens/firm/FirmSettingsScreen";
 import EditDebtScreen from "../screens/debts/EditDebtScreen";
 import NewDebtScreen from "../screens/debts/NewDebtScreen";
+import DocumentScreen from "../screens/documents/DocumentScreen";
+import EditDocumentScreen from "../screens/documents/EditDocumentScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
@@ -24,6 +26,24 @@ export const stackScreens = [
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
   { name: "NewDebt", title: "New debt", path: "cases/:caseId/debts/new", component: NewDebtScreen },
   { name: "EditDebt", title: "Edit debt", path: "cases/:caseId/debts/:recordId", component: EditDebtScreen },
+  {
+    name: "NewDocument",
+    title: "Add to checklist",
+    path: "cases/:caseId/documents/new",
+    component: EditDocumentScreen,
+  },
+  {
+    name: "Document",
+    title: "Document",
+    path: "cases/:caseId/documents/:recordId",
+    component: DocumentScreen,
+  },
+  {
+    name: "EditDocument",
+    title: "Edit document",
+    path: "cases/:caseId/documents/:recordId/edit",
+    component: EditDocumentScreen,
+  },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

@@ -1,5 +1,6 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
 import { sectionSyncing } from "./sectionSyncing.js";
+import { documentSync } from "./documentSync.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";
@@ -26,6 +27,8 @@ const usually = (kind) => ({
   startsWith: () => ({}),
   /** The record that an id names before anyone has saved it, for a kind that is never created. */
   blank: () => undefined,
+  /** The `{ recordId, baseVersion }` of another record, when the server applied the entry to that one. */
+  landedOn: () => undefined,
 });
 
 /** Where a kind of record syncs differently from the usual. */
@@ -37,6 +40,7 @@ const particulars = {
   },
   note: { startsWith: (user) => ({ authorId: user.id, authorName: user.displayName }) },
   section: sectionSyncing,
+  document: documentSync(awaitsItsCase),
 };
 
 export const syncedKinds = Object.fromEntries(

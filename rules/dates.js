@@ -12,6 +12,8 @@ const TYPED_FORMATS = [
   "DD MMM YY",
 ];
 
+const twoDigits = (number) => String(number).padStart(2, "0");
+
 /** The calendar date that a person typed, month first, or null when it is none. */
 export function parseTypedDate(text) {
   const parts = text
@@ -35,3 +37,36 @@ export const calendarDateOf = (instant) => moment(instant).format(CALENDAR_DATE)
 export const formatDate = (date) => moment.utc(date).format("MMM D, YYYY");
 
 export const formatTypedDate = (date) => moment.utc(date).format("MM/DD/YYYY");
+
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+
+export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+export const weekdayOf = (date) => moment.weekdays(new Date(date).getUTCDay());
+
+const TYPED_TIME = /^(\d{1,2})(?:[:. ]?([0-5]\d)(?::00)?)?\s*(?:([ap])\.?\s?(?:m\.?)?)?$/;
+
+/** The time that a person typed, as "HH:mm". Null when it is none, or when a bare "2:30" could be either. */
+export function parseTypedTime(text) {
+  const typed = text.trim().toLowerCase();
+  const [, hours, minutes = "00", half] = TYPED_TIME.exec(typed === "noon" ? "12pm" : typed) ?? [];
+  const hour = Number(hours);
+  const isClear = half ? hour >= 1 && hour <= 12 : hour <= 23 && !/^[1-6]$/.test(hours);
+  if (!isClear) return null;
+  return `${twoDigits(half ? (hour % 12) + (half === "p" ? 12 : 0) : hour)}:${minutes}`;
+}
+
+/** "14:30" as "2:30 PM". */
+export function formatTime(time) {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
+}
+
+export const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** The time so many minutes into a day, and at the latest its last minute. */
+export const timeAt = (minutes) =>
+  minutes >= 1440 ? "23:59" : `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;

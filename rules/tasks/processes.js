@@ -1,0 +1,27 @@
+import { v5 as namedId } from "uuid";
+import { anchoredDueAt } from "./dueDates.js";
+
+/*
+ * A process is data: `{ id, name, chapters, tasks }`; without `chapters` it suits any. Each task is
+ * `{ title, anchor, offsetDays, debtorKind }`, and only its title is needed. `anchor` is "start" (the day that the
+ * process is added), "petitionDate" or "first341Date". `debtorKind` keeps it to individuals or to companies.
+ */
+
+export const processesFor = (processes, { chapter }) =>
+  processes.filter(({ chapters }) => !chapters?.length || chapters.includes(chapter));
+
+/**
+ * The new tasks that a process adds to a case. A task's id follows from the case and from what the task is, so
+ * two devices, or two processes that share a task, arrive at one record.
+ */
+export function tasksToAdd(process, caseRecord, existingTasks, today) {
+  const tasks = new Map();
+  for (const { title, anchor = null, offsetDays = null, debtorKind } of process.tasks) {
+    if (debtorKind && debtorKind !== caseRecord.debtorKind) continue;
+    const id = namedId(`quittance:task/${caseRecord.id}/${anchor}/${offsetDays}/${title}`, namedId.URL);
+    const dueAt = anchoredDueAt({ anchor, offsetDays }, { ...caseRecord, start: today });
+    tasks.set(id, { id, caseId: caseRecord.id, templateId: process.id, title, anchor, offsetDays, dueAt });
+  }
+  for (const { id } of existingTasks) tasks.delete(id);
+  return [...tasks.values()];
+}

@@ -67,7 +67,8 @@ export function listEvents(db, actor, { caseId, after: [startAt, id] = BEFORE_AL
     where firm_id = ${actor.firmId} ${caseId ? sql`and case_id = ${caseId}` : empty}
       and coalesce(date >= ${from.date}, end_at >= ${from.instant})
       and coalesce(date <= ${to.date}, start_at <= ${to.instant})`;
-  const unseen = sql`(start_at, id) > (${startAt}, ${id})`;
+  // Not a row comparison, from which the index would start even when the range begins later.
+  const unseen = sql`start_at >= ${startAt} and (start_at > ${startAt} or id > ${id})`;
   return db.rows(sql`
     with long as materialized (
       ${matching} and end_at - start_at > interval '24 hours' and end_at >= ${from.outermost})

@@ -22,3 +22,9 @@ export function whenInSentence(instant) {
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** "Thursday, January 7", with its year when that is not this one. */
+export const longDay = (date) =>
+  moment(date).format(moment().isSame(date, "year") ? "dddd, MMMM D" : "dddd, MMMM D, YYYY");

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { formatTime, parseTypedTime } from "../../../../rules/dates";
+import IconButton from "../common/IconButton";
+import TextField from "../forms/TextField";
+import TimeChooser from "./TimeChooser";
+
+/** A time of day, typed in any usual way or picked from the working day's half hours. */
+export default function TimeField({ onBlur, ...field }) {
+  const [isChoosing, setChoosing] = useState(false);
+  const time = parseTypedTime(field.value ?? "");
+
+  function take(chosen) {
+    setChoosing(false);
+    if (chosen) field.onChange(formatTime(chosen));
+  }
+
+  function tidy() {
+    if (time && formatTime(time) !== field.value) field.onChange(formatTime(time));
+    onBlur();
+  }
+
+  return (
+    <TextField
+      placeholder="9:00 AM"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      selectTextOnFocus
+      keyboardType="numbers-and-punctuation"
+      onBlur={tidy}
+      trailing={<IconButton label="Pick a time" icon="time-outline" onPress={() => setChoosing(true)} />}
+      {...field}
+    >
+      {isChoosing && <TimeChooser title={field.label} time={time} onClose={take} />}
+    </TextField>
+  );
+}

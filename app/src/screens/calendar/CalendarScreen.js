@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { calendarDateOf } from "../../../../rules/dates";
+import MonthView from "../../components/calendar/MonthView";
+import RemindersBanner from "../../components/calendar/RemindersBanner";
+import UpcomingList from "../../components/calendar/UpcomingList";
+import FilterTabs from "../../components/common/FilterTabs";
+import FloatingButton from "../../components/common/FloatingButton";
+import Page from "../../components/common/Page";
+import TopBar from "../../components/common/TopBar";
+import { useWorkspace } from "../../hooks/useSession";
+import { startNewEvent } from "../../navigation/eventMoves";
+
+const views = [
+  { value: "month", label: "Month" },
+  { value: "upcoming", label: "Upcoming" },
+];
+
+export default function CalendarScreen({ navigation, route }) {
+  const { readOnly } = useWorkspace();
+  const [day, setDay] = useState(calendarDateOf);
+  const isList = route.params?.view === "upcoming";
+  const show = (view) => navigation.setParams({ view });
+
+  function showToday() {
+    setDay(calendarDateOf());
+    show("month");
+  }
+
+  return (
+    <Page
+      scrolls={false}
+      bar={<TopBar title="Calendar" action={{ label: "Today", icon: "today-outline", onPress: showToday }} />}
+      floating={
+        !readOnly && (
+          <FloatingButton
+            label="New event"
+            onPress={() => startNewEvent(isList ? undefined : { date: day })}
+          />
+        )
+      }
+    >
+      <RemindersBanner />
+      <FilterTabs
+        label="Calendar view"
+        options={views}
+        value={isList ? "upcoming" : "month"}
+        onChange={show}
+      />
+      {isList ? <UpcomingList /> : <MonthView day={day} onChoose={setDay} />}
+    </Page>
+  );
+}

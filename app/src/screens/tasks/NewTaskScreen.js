@@ -1,0 +1,5 @@
+import TaskForm from "../../components/tasks/TaskForm";
+
+export default function NewTaskScreen() {
+  return <TaskForm title="New task" />;
+}

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { addDays } from "../../../../rules/dates";
 import { colors } from "../../constants/theme";
 import { useEventSpan } from "../../hooks/useEvents";
@@ -18,7 +17,7 @@ function agendaCovers(workspace, day) {
 }
 
 /** A day's `events`, if it has any. It keeps the day's month fresh, and calls the day free only when it knows so. */
-export default memo(function DayEvents({ day, events }) {
+export default function DayEvents({ day, events }) {
   const state = useEventSpan(monthSpan(day.slice(0, 7)));
   const isKnown = useSynced((workspace) => state.isWhole || agendaCovers(workspace, day));
   return (
@@ -32,4 +31,4 @@ export default memo(function DayEvents({ day, events }) {
       )}
     </Section>
   );
-});
+}

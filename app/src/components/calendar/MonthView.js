@@ -16,8 +16,8 @@ export default function MonthView({ day, onChoose }) {
   const events = useEvents();
   const days = useMemo(() => eventsByDay(events, month), [events, month]);
   // The grid is painted first, and the day's rows straight after.
-  const listed = useDeferredValue(
-    useMemo(() => ({ day, events: days.get(day) }), [day, days]),
+  const dayEvents = useDeferredValue(
+    useMemo(() => <DayEvents day={day} events={days.get(day)} />, [day, days]),
     null,
   );
   const sideBySide = usePaneWidth() >= SIDE_BY_SIDE_FROM;
@@ -28,7 +28,7 @@ export default function MonthView({ day, onChoose }) {
         <MonthGrid day={day} days={days} onChoose={onChoose} />
       </View>
       <View role="region" aria-label="Events of the day" style={sideBySide && styles.aside}>
-        {listed && <DayEvents {...listed} />}
+        {dayEvents}
       </View>
     </ScrollView>
   );

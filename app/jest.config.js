@@ -1,7 +1,7 @@
 import preset from "jest-expo/jest-preset.js";
 
 // These are published as ES modules or JSX, so Jest must compile them too.
-const ALSO_COMPILED = "p-limit|yocto-queue|@noble";
+const ALSO_COMPILED = "p-limit|yocto-queue|@noble|uuid";
 
 export default {
   preset: "jest-expo",

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
+import { calendarFeature } from "./calendar/calendarFeature.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { historyFeature } from "./history/historyFeature.js";
@@ -6,6 +7,7 @@ import { healthRoute } from "./http/healthRoute.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { taskFeature } from "./tasks/taskFeature.js";
 
 /**
  * What each feature adds to the server, all of it optional:
@@ -18,6 +20,8 @@ import { noteFeature } from "./notes/noteFeature.js";
 export const features = [
   { routes: caseRoutes },
   noteFeature,
+  calendarFeature,
+  taskFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes], jobs: [mailJob, tidyJob] },
 ];

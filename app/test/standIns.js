@@ -8,6 +8,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock("expo-notifications", () => require("./notificationStandIn"));
 jest.mock("expo-font", () => ({ useFonts: () => [true] }));
 
 jest.mock("expo-secure-store", () => {

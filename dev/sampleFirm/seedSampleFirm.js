@@ -1,8 +1,9 @@
+import { seedCalendar } from "./seedCalendar.js";
 import { seedCases } from "./seedCases.js";
 import { seedMembers } from "./seedMembers.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [];
+const seeders = [seedCalendar];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { calendarValueKinds } from "../calendar/calendarValueKinds.js";
 import { formatDate, formatTypedDate, parseTypedDate } from "../dates.js";
 import { cleanLine, cleanText, formatCount, inSentence } from "../text.js";
 
@@ -28,6 +29,7 @@ const DATE_HINT = "Enter a real date, month first, such as 1/7/2027.";
  * - `display(value, field)` puts a value into words.
  */
 export const valueKinds = {
+  ...calendarValueKinds,
   text: { schema: (field) => textSchema(cleanLine, field) },
   longText: { keepsSpaces: true, schema: (field) => textSchema(cleanText, field) },
   flag: {

@@ -2,4 +2,9 @@
 export const recordLooks = {
   case: { icon: "create-outline", editScreen: ({ caseId }) => ["EditCase", { caseId }] },
   note: { icon: "reader-outline", editScreen: ({ caseId, recordId }) => ["EditNote", { caseId, recordId }] },
+  event: { icon: "calendar-outline", editScreen: ({ recordId }) => ["EditEvent", { recordId }] },
+  task: {
+    icon: "checkbox-outline",
+    editScreen: ({ caseId, recordId }) => ["EditTask", { caseId, recordId }],
+  },
 };

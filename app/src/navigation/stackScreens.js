@@ -1,9 +1,13 @@
 import ChangePasswordScreen from "../screens/account/ChangePasswordScreen";
 import YourProfileScreen from "../screens/account/YourProfileScreen";
+import EditEventScreen from "../screens/calendar/EditEventScreen";
+import NewEventScreen from "../screens/calendar/NewEventScreen";
 import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
 import NewCaseScreen from "../screens/cases/NewCaseScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
+import EditTaskScreen from "../screens/tasks/EditTaskScreen";
+import NewTaskScreen from "../screens/tasks/NewTaskScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
 
@@ -16,6 +20,17 @@ export const stackScreens = [
   { name: "Case", path: "cases/:caseId", component: CaseNavigator, tabs: caseTabs },
   { name: "EditCase", title: "Edit case", path: "cases/:caseId/edit", component: EditCaseScreen },
   { name: "EditNote", title: "Edit note", path: "cases/:caseId/notes/:recordId", component: EditNoteScreen },
+  { name: "NewTask", title: "New task", path: "cases/:caseId/tasks/new", component: NewTaskScreen },
+  { name: "EditTask", title: "Edit task", path: "cases/:caseId/tasks/:recordId", component: EditTaskScreen },
+  { name: "NewCaseEvent", title: "New event", path: "cases/:caseId/events/new", component: NewEventScreen },
+  {
+    name: "EditCaseEvent",
+    title: "Edit event",
+    path: "cases/:caseId/events/:recordId",
+    component: EditEventScreen,
+  },
+  { name: "NewEvent", title: "New event", path: "calendar/new", component: NewEventScreen },
+  { name: "EditEvent", title: "Edit event", path: "calendar/:recordId", component: EditEventScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

@@ -1,4 +1,5 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
+import { AGENDA_GROUP } from "./reads/eventReads.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";
@@ -35,6 +36,9 @@ const particulars = {
     absorbs: (earlier, later) => !(earlier.patch.status && later.patch.status),
   },
   note: { startsWith: (user) => ({ authorId: user.id, authorName: user.displayName }) },
+  event: { groupOf: () => AGENDA_GROUP },
+  // Another device may add the same task of a process first, and an edit folded into mine would then be lost.
+  task: { absorbs: (earlier) => !earlier.patch.templateId },
 };
 
 export const syncedKinds = Object.fromEntries(

@@ -114,6 +114,7 @@ export async function openWorkspace({
     errorOf: reader.errorOf,
     isStored: cache.isStored,
     isOnServer,
+    forget: cache.drop,
     markUsed: ({ group }) => group && shelf.use(group),
     refresh: async (read, options) =>
       !read.caseId || isOnServer(read.caseId) ? reader.refresh(read, options) : undefined,

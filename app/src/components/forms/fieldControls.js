@@ -1,3 +1,4 @@
+import { calendarControls } from "../events/calendarControls";
 import CheckField from "./CheckField";
 import DateField from "./DateField";
 import PasswordField from "./PasswordField";
@@ -6,6 +7,7 @@ import TextField from "./TextField";
 
 /** The control for each kind of value (rules/fields/valueKinds.js). In an `isLine` control, Enter and Next move on. */
 export const fieldControls = {
+  ...calendarControls,
   text: { Control: TextField, isLine: true, props: () => ({ autoCapitalize: "words", autoCorrect: false }) },
   longText: { Control: TextField, props: () => ({ multiline: true }) },
   email: {

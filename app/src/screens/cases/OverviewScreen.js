@@ -3,6 +3,7 @@ import CaseFacts from "../../components/cases/CaseFacts";
 import CasePage from "../../components/cases/CasePage";
 import CaseStanding from "../../components/cases/CaseStanding";
 import Columns from "../../components/common/Columns";
+import ComingUp from "../../components/events/ComingUp";
 import LatestChanges from "../../components/history/LatestChanges";
 import MeetingNotes from "../../components/notes/MeetingNotes";
 import { useOpenCase } from "../../hooks/useOpenCase";
@@ -28,6 +29,7 @@ export default function OverviewScreen({ navigation }) {
         second={
           <>
             <MeetingNotes />
+            <ComingUp />
             <LatestChanges />
             <CaseActions />
           </>

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
+import { calendarFeature } from "./calendar/calendarFeature.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
 import { debtFeature } from "./debts/debtFeature.js";
 import { documentFeature } from "./documents/documentFeature.js";
@@ -11,6 +12,7 @@ import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
+import { taskFeature } from "./tasks/taskFeature.js";
 
 /**
  * What each feature adds to the server, all of it optional:
@@ -27,6 +29,8 @@ export const features = [
   workflowFeature,
   debtFeature,
   documentFeature,
+  calendarFeature,
+  taskFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   integrationFeature,

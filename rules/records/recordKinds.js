@@ -1,8 +1,10 @@
+import { eventKind } from "../calendar/eventKind.js";
 import { caseKind } from "../cases/caseKind.js";
 import { debtKind } from "../debts/debtKind.js";
 import { documentKind } from "../documents/documentKind.js";
 import { noteKind } from "../notes/noteKind.js";
 import { sectionKind } from "../workflow/sectionKind.js";
+import { taskKind } from "../tasks/taskKind.js";
 
 export const recordKinds = {
   case: caseKind,
@@ -10,4 +12,6 @@ export const recordKinds = {
   section: sectionKind,
   debt: debtKind,
   document: documentKind,
+  event: eventKind,
+  task: taskKind,
 };

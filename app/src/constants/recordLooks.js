@@ -17,4 +17,9 @@ export const recordLooks = {
       { caseId, recordId },
     ],
   },
+  event: { icon: "calendar-outline", editScreen: ({ recordId }) => ["EditEvent", { recordId }] },
+  task: {
+    icon: "checkbox-outline",
+    editScreen: ({ caseId, recordId }) => ["EditTask", { caseId, recordId }],
+  },
 };

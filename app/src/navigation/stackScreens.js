@@ -1,5 +1,7 @@
 import ChangePasswordScreen from "../screens/account/ChangePasswordScreen";
 import YourProfileScreen from "../screens/account/YourProfileScreen";
+import EditEventScreen from "../screens/calendar/EditEventScreen";
+import NewEventScreen from "../screens/calendar/NewEventScreen";
 import EditCaseScreen from "../screens/cases/EditCaseScreen";
 import EditNoteScreen from "../screens/cases/EditNoteScreen";
 import HistoryScreen from "../screens/cases/HistoryScreen";
@@ -11,6 +13,8 @@ import NewDebtScreen from "../screens/debts/NewDebtScreen";
 import DocumentScreen from "../screens/documents/DocumentScreen";
 import EditDocumentScreen from "../screens/documents/EditDocumentScreen";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
+import EditTaskScreen from "../screens/tasks/EditTaskScreen";
+import NewTaskScreen from "../screens/tasks/NewTaskScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
 
@@ -44,6 +48,17 @@ export const stackScreens = [
     path: "cases/:caseId/documents/:recordId/edit",
     component: EditDocumentScreen,
   },
+  { name: "NewTask", title: "New task", path: "cases/:caseId/tasks/new", component: NewTaskScreen },
+  { name: "EditTask", title: "Edit task", path: "cases/:caseId/tasks/:recordId", component: EditTaskScreen },
+  { name: "NewCaseEvent", title: "New event", path: "cases/:caseId/events/new", component: NewEventScreen },
+  {
+    name: "EditCaseEvent",
+    title: "Edit event",
+    path: "cases/:caseId/events/:recordId",
+    component: EditEventScreen,
+  },
+  { name: "NewEvent", title: "New event", path: "calendar/new", component: NewEventScreen },
+  { name: "EditEvent", title: "Edit event", path: "calendar/:recordId", component: EditEventScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },
   { name: "YourProfile", title: "Edit profile", path: "account/profile", component: YourProfileScreen },
   {

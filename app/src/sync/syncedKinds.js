@@ -1,6 +1,7 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
 import { sectionSyncing } from "./sectionSyncing.js";
 import { documentSync } from "./documentSync.js";
+import { AGENDA_GROUP } from "./reads/eventReads.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";
@@ -41,6 +42,9 @@ const particulars = {
   note: { startsWith: (user) => ({ authorId: user.id, authorName: user.displayName }) },
   section: sectionSyncing,
   document: documentSync(awaitsItsCase),
+  event: { groupOf: () => AGENDA_GROUP },
+  // Another device may add the same task of a process first, and an edit folded into mine would then be lost.
+  task: { absorbs: (earlier) => !earlier.patch.templateId },
 };
 
 export const syncedKinds = Object.fromEntries(

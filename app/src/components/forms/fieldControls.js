@@ -1,4 +1,5 @@
 import { offeredOptions } from "../../../../rules/fields/answers";
+import { calendarControls } from "../events/calendarControls";
 import CheckField from "./CheckField";
 import DateField from "./DateField";
 import MoneyField from "./MoneyField";
@@ -22,6 +23,7 @@ const moneyKeys = ({ signed }) =>
 
 /** The control for each kind of value (rules/fields/valueKinds.js). In an `isLine` control, Enter and Next move on. */
 export const fieldControls = {
+  ...calendarControls,
   text: { Control: TextField, isLine: true, props: textKeys },
   longText: { Control: TextField, props: () => ({ multiline: true }) },
   email: lineWith({ inputMode: "email", autoCapitalize: "none", autoCorrect: false }),

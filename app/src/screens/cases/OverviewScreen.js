@@ -7,6 +7,7 @@ import CaseStanding from "../../components/cases/CaseStanding";
 import Shortcut from "../../components/cases/Shortcut";
 import Columns from "../../components/common/Columns";
 import Row from "../../components/common/Row";
+import ComingUp from "../../components/events/ComingUp";
 import LatestChanges from "../../components/history/LatestChanges";
 import MeetingNotes from "../../components/notes/MeetingNotes";
 import { useOpenCase } from "../../hooks/useOpenCase";
@@ -41,6 +42,7 @@ export default function OverviewScreen({ navigation }) {
         second={
           <>
             <MeetingNotes />
+            <ComingUp />
             <LatestChanges />
             <CaseActions />
           </>

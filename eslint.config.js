@@ -28,6 +28,7 @@ export default [
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "import/named": "error",
       "import/default": "error",
+      "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
       "import/no-duplicates": "error",
       "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
     },

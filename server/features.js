@@ -11,8 +11,8 @@ import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
-import { workflowFeature } from "./workflow/workflowFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
+import { workflowFeature } from "./workflow/workflowFeature.js";
 
 /**
  * What each feature adds to the server, all of it optional:

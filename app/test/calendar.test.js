@@ -2,8 +2,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createMemoryApi } from "../../dev/memoryApi/createMemoryApi";
 import { daysFromToday } from "../../dev/sampleFirm/sampleDates";
 import { sessionStore, signOut } from "../src/services/session";
-import { dashboardRead } from "../src/sync/reads/caseReads";
 import { keepReady } from "../src/sync/keptReady";
+import { dashboardRead } from "../src/sync/reads/caseReads";
 import { phone } from "./notificationStandIn";
 import { emptyFirm, openApp, press, setReachable, type } from "./phone";
 

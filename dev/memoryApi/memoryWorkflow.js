@@ -1,5 +1,5 @@
-import { creditorsAmong } from "../../rules/debts/debtLists.js";
 import { debtKind } from "../../rules/debts/debtKind.js";
+import { creditorsAmong } from "../../rules/debts/debtLists.js";
 import { validValues } from "../../rules/fields/checkFields.js";
 import { idFilter, listQuery } from "../../rules/records/listQuery.js";
 import { checkVersion } from "../../rules/records/versions.js";

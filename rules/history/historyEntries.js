@@ -39,8 +39,8 @@ export function joinTypingRuns(entries) {
 /** Whether the value that a change replaced could stand in the record again, as the record now is. */
 export function canPutBack(kind, record, { path, from }) {
   if (!record || from === null || from === "") return false;
-  // A status moves by its own rules.
-  if (path[0] === "status") return false;
+  // A status moves by its own rules, and a deleted file is gone.
+  if (["status", "fileName"].includes(path[0])) return false;
   const values = kind.valuesOf(record);
   return isMap(valueAt(values, path.slice(0, -1))) && !sameValue(valueAt(values, path), from);
 }

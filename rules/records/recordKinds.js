@@ -3,8 +3,8 @@ import { caseKind } from "../cases/caseKind.js";
 import { debtKind } from "../debts/debtKind.js";
 import { documentKind } from "../documents/documentKind.js";
 import { noteKind } from "../notes/noteKind.js";
-import { sectionKind } from "../workflow/sectionKind.js";
 import { taskKind } from "../tasks/taskKind.js";
+import { sectionKind } from "../workflow/sectionKind.js";
 
 export const recordKinds = {
   case: caseKind,

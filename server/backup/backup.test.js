@@ -6,6 +6,7 @@ import { buffer } from "node:stream/consumers";
 import { after, test } from "node:test";
 import sql from "sql-template-tag";
 import { startMailCatcher } from "../../dev/mailCatcher.js";
+import { startPartners } from "../../dev/partners/startPartners.js";
 import { openDatabase } from "../db/database.js";
 import { createLog } from "../log.js";
 import { readSettings } from "../settings.js";
@@ -33,7 +34,9 @@ const contentsOf = async (installation) => ({
 const source = await newInstallation({ after }, null);
 const backup = inside(source, "firm.backup");
 const mail = await startMailCatcher();
-const original = await source.start({ ...key, SMTP_URL: mail.url });
+const partners = await startPartners();
+after(partners.stop);
+const original = await source.start({ ...key, ...partners.environment, SMTP_URL: mail.url });
 const { sample } = await seedRecorded({ origin: original.origin, mail }).finally(() => mail.stop());
 await original.as().post("/auth/sign-up", founder);
 await original.stop();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { apiClient } from "../../dev/apiClient.js";
 import { startMailCatcher } from "../../dev/mailCatcher.js";
+import { startPartners } from "../../dev/partners/startPartners.js";
 import { hashPassword } from "../accounts/passwords.js";
 import { startSession } from "../accounts/sessions.js";
 import { findUser, insertUser } from "../accounts/userSql.js";
@@ -28,11 +29,20 @@ export async function insertSignedInUser(db, displayName, membership) {
   return startSession(db, id);
 }
 
-/** The real server on a free port, with an empty database and a mail catcher. */
+/** The real server on a free port, with an empty database, a mail catcher and the stand-in partners. */
 export async function startTestServer(environment) {
-  const [storage, mail] = await Promise.all([scratchStorage(), startMailCatcher()]);
+  const [storage, mail, partners] = await Promise.all([
+    scratchStorage(),
+    startMailCatcher(),
+    startPartners(),
+  ]);
   const defaults = { PORT: "0", SMTP_URL: mail.url, RATE_LIMIT: "0", LOG_LEVEL: "error" };
-  const settings = readSettings({ ...storage.environment, ...defaults, ...environment });
+  const settings = readSettings({
+    ...storage.environment,
+    ...partners.environment,
+    ...defaults,
+    ...environment,
+  });
   const { port, services, stop } = await startServer(settings);
   const origin = `http://127.0.0.1:${port}`;
   if (!environment?.PUBLIC_URL) settings.publicUrl = origin;
@@ -60,12 +70,13 @@ export async function startTestServer(environment) {
     origin,
     services,
     mail,
+    partners,
     visitor: apiClient(origin),
     newUser,
     newFirm,
     async stop() {
       await stop();
-      await Promise.all([mail.stop(), storage.remove()]);
+      await Promise.all([mail.stop(), partners.stop(), storage.remove()]);
     },
   };
 }

@@ -1,8 +1,8 @@
 import CaseEventsScreen from "../screens/calendar/CaseEventsScreen";
 import OverviewScreen from "../screens/cases/OverviewScreen";
-import WorkflowScreen from "../screens/workflow/WorkflowScreen";
 import DocumentsScreen from "../screens/documents/DocumentsScreen";
 import TasksScreen from "../screens/tasks/TasksScreen";
+import WorkflowScreen from "../screens/workflow/WorkflowScreen";
 
 /** A case's own tabs. Their paths follow /cases/:caseId. */
 export const caseTabs = [

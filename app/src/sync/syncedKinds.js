@@ -1,7 +1,7 @@
 import { recordKinds } from "../../../rules/records/recordKinds.js";
-import { sectionSyncing } from "./sectionSyncing.js";
 import { documentSync } from "./documentSync.js";
 import { AGENDA_GROUP } from "./reads/eventReads.js";
+import { sectionSyncing } from "./sectionSyncing.js";
 
 export const awaitsItsCase = (entry, entriesFor) =>
   entry.kind !== "case" && entriesFor("case", entry.caseId)[0]?.action === "create";

@@ -1,30 +1,16 @@
-import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/theme";
 import { useChecklist } from "../../hooks/useChecklist";
 import { useCaseDashboard } from "../../hooks/useOpenCase";
-import ProgressMeter from "../common/ProgressMeter";
-import Row from "../common/Row";
-import Words from "../common/Words";
+import StandingMeter from "../cases/StandingMeter";
 
-/** The checklist's percentage, to share a Row on Overview's first card. */
 export default function DocumentsMeter() {
   const { percent } = useChecklist().progress;
+  // A case gets its checklist when it reaches the server.
   const isKnown = Boolean(useCaseDashboard().summary);
   return (
-    <View style={styles.meter}>
-      <Row apart gap={4}>
-        <Words size="small" color={colors.muted}>
-          Documents
-        </Words>
-        <Words size="small" weight="bold" color={colors.muted}>
-          {isKnown ? `${percent}%` : "–"}
-        </Words>
-      </Row>
-      <ProgressMeter label="Documents" percent={isKnown ? percent : 0} />
-    </View>
+    <StandingMeter
+      label="Documents"
+      reading={isKnown ? `${percent}%` : "–"}
+      percent={isKnown ? percent : 0}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  meter: { flex: 1, gap: 2 },
-});

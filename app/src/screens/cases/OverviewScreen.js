@@ -7,6 +7,7 @@ import CaseStanding from "../../components/cases/CaseStanding";
 import Shortcut from "../../components/cases/Shortcut";
 import Columns from "../../components/common/Columns";
 import Row from "../../components/common/Row";
+import DocumentsMeter from "../../components/documents/DocumentsMeter";
 import ComingUp from "../../components/events/ComingUp";
 import LatestChanges from "../../components/history/LatestChanges";
 import MeetingNotes from "../../components/notes/MeetingNotes";
@@ -26,7 +27,9 @@ export default function OverviewScreen({ navigation }) {
       <Columns
         first={
           <>
-            <CaseStanding />
+            <CaseStanding>
+              <DocumentsMeter />
+            </CaseStanding>
             <Row gap={8}>
               <CallShortcut />
               <Shortcut

@@ -1,5 +1,6 @@
 import { documentKind } from "../../../../rules/documents/documentKind";
 import ActionButton from "../../components/common/ActionButton";
+import EmptyState from "../../components/common/EmptyState";
 import FilterTabs from "../../components/common/FilterTabs";
 import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
@@ -8,7 +9,6 @@ import NeededList from "../../components/documents/NeededList";
 import FileViewer from "../../components/files/FileViewer";
 import ShareButtons from "../../components/files/ShareButtons";
 import RecordGate from "../../components/sync/RecordGate";
-import EmptyState from "../../components/common/EmptyState";
 import { useChecklist } from "../../hooks/useChecklist";
 import { useDocumentActions } from "../../hooks/useDocumentActions";
 import { useGoBack } from "../../hooks/useGoBack";

@@ -1,4 +1,9 @@
+import { sectionId } from "../../rules/workflow/sectionKind.js";
 import { aCase } from "../../server/test/testServer.js";
+
+const jobPaths = ["first-job", "second-job"].flatMap((row) =>
+  ["employer", "occupation"].map((field) => ["payload", "jobs", row, field]),
+);
 
 /**
  * What people edit in the simulation. A new kind of record needs only a row:
@@ -16,4 +21,18 @@ export const editKinds = [
     newValues: (caseId) => ({ caseId, date: "2027-01-07" }),
     canDelete: true,
   },
+  { kind: "section", paths: jobPaths, idsIn: (caseId) => [sectionId(caseId, "income")] },
+  {
+    kind: "debt",
+    paths: [["creditorName"], ["address", "street"], ["address", "city"]],
+    newValues: (caseId) => ({ caseId, creditorName: "Summit Card", amountCents: 931_800 }),
+    canDelete: true,
+  },
+  {
+    kind: "event",
+    paths: [["title"], ["location"]],
+    newValues: (caseId) => ({ caseId, title: "Signing", type: "meeting", allDay: true, date: "2027-01-08" }),
+    canDelete: true,
+  },
+  { kind: "task", paths: [["title"]], newValues: (caseId) => ({ caseId, title: "Review" }), canDelete: true },
 ];

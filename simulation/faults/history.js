@@ -16,9 +16,9 @@ const STEPS = 60;
 const ROUNDS_TO_SETTLE = 60;
 
 /** One case with a record of each kind, so that three people keep running into each other. */
-async function seedCase(client) {
+async function seedCase(client, kinds) {
   const { id } = await client.post("/cases", aCase());
-  for (const { kind, newValues } of editKinds)
+  for (const { kind, newValues } of kinds)
     if (newValues && kind !== "case") await client.post(`/${recordKinds[kind].collection}`, newValues(id));
   return id;
 }
@@ -37,7 +37,9 @@ export async function playHistory(server, seed, { without } = {}) {
   const devices = Object.values(members).map((member) =>
     createDevice({ server, member, clock, random: dice.random }),
   );
-  const people = devices.map((device) => createPerson({ device, dice, diary }));
+  // A history keeps to cases and up to two other kinds, or conflicts would be rare.
+  const kinds = [...new Set([editKinds[0], dice.pick(editKinds), dice.pick(editKinds)])];
+  const people = devices.map((device) => createPerson({ device, dice, diary, editKinds: kinds }));
   const writes = [];
 
   async function refreshAll(reads) {
@@ -68,7 +70,7 @@ export async function playHistory(server, seed, { without } = {}) {
   }
 
   for (const device of devices) await device.start();
-  await refreshAll([dashboardRead(await seedCase(observer))]);
+  await refreshAll([dashboardRead(await seedCase(observer, kinds))]);
   const mischiefs = devices.map((device) => createMischief({ device, dice, clock }));
   if (without) for (const device of devices) withoutSafeguard[without](device, clock);
 

@@ -4,12 +4,11 @@ import { casePageRead, dashboardRead } from "../../app/src/sync/reads/caseReads.
 import { applyPatch, patchOf, valueAt } from "../../rules/patches.js";
 import { recordKinds } from "../../rules/records/recordKinds.js";
 import { marksIn } from "./diary.js";
-import { editKinds } from "./editKinds.js";
 
 const isStorageFull = (error) => /quota|closed/.test((error.cause ?? error).message);
 
 /** Someone who uses a device at random, as its screens would, and writes down what they do and see. */
-export function createPerson({ device, dice, diary }) {
+export function createPerson({ device, dice, diary, editKinds }) {
   const write = (what, recordId, details) => diary.write({ who: device.name, what, recordId, ...details });
   // Like drafts, these outlive a restart.
   const openForms = [];
@@ -21,6 +20,9 @@ export function createPerson({ device, dice, diary }) {
     const row = dice.pick(editKinds);
     const caseId = anyCase(workspace);
     if (!caseId) return undefined;
+    // Screens show an unsaved step as blank only once the whole case is on the device.
+    if (row.idsIn && workspace.isOnServer(caseId) && !workspace.summaryOf(dashboardRead(caseId)))
+      return undefined;
     const records = row.idsIn?.(caseId).map((id) => workspace.get(row.kind, id));
     const opened = dice.pick(records ?? workspace.list(row.kind, caseId));
     if (!opened) return undefined;

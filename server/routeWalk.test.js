@@ -66,13 +66,30 @@ test("every other route refuses a caller with no token, or a made-up one", async
     await allRefused(apiClient(server.origin, token), guardedRoutes, 401);
 });
 
-test("a firm's routes refuse a user with no firm, and any token that is not a member's", async () => {
+test("a firm's routes refuse a user with no firm", async () => {
   await allRefused(await server.newUser("Sam Drifter"), memberRoutes, 403, "firm_needed");
-  const otherRoutes = guardedRoutes.filter(
+});
+
+test("a portal token opens the portal and nothing else, and no session opens the portal", async () => {
+  const portalRoutes = guardedRoutes.filter(
     (route) => !memberRoutes.includes(route) && route.access !== signedInUser,
   );
-  const tokens = otherRoutes.flatMap((route) => recordedCalls(route, server)).map(({ token }) => token);
-  for (const token of new Set(tokens)) await allRefused(apiClient(server.origin, token), memberRoutes, 401);
+  assert.deepEqual(
+    portalRoutes.map(({ title }) => title),
+    ["GET /portal", "PUT /portal/:section", "POST /portal/documents", "POST /portal/submit"],
+  );
+  const otherRoutes = guardedRoutes.filter((route) => !portalRoutes.includes(route));
+  const tokens = new Set(
+    portalRoutes.flatMap((route) => recordedCalls(route, server)).map(({ token }) => token),
+  );
+  assert.ok(tokens.size > 1);
+  for (const token of tokens) {
+    const client = apiClient(server.origin, token);
+    assert.deepEqual(secretsIn(asText(await client.get("/portal"))), []);
+    await allRefused(client, otherRoutes, 401);
+    assert.ok(!asText(await allRows(db)).includes(token));
+  }
+  await allRefused(sample.admin, portalRoutes, 401);
 });
 
 test("each role is refused what it may not do", async () => {

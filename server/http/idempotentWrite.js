@@ -40,7 +40,9 @@ export async function idempotentWrite(route, request) {
       const result = await route.handle({ ...request, db: tx, prepared });
       const answer = route.status === 204 ? undefined : JSON.stringify(result);
       const kept = storedAnswer ? JSON.stringify(storedAnswer(result)) : answer;
-      if (key) await keepAnswer(tx, actor, { key, fingerprint, answer: kept, caseId: caseIdOf(result) });
+      // The holder of a portal link acts within one case, whose id no answer tells them.
+      const caseId = key && (actor.caseId ?? caseIdOf(result));
+      if (key) await keepAnswer(tx, actor, { key, fingerprint, answer: kept, caseId });
       return answer;
     });
   } catch (error) {

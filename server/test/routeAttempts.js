@@ -1,4 +1,7 @@
+import { apiClient } from "../../dev/apiClient.js";
+import { tokenIn } from "../../rules/intake/intakeRequest.js";
 import { features } from "../features.js";
+import { linkHolder } from "../intake/portalRoutes.js";
 
 // Calls to each route are made up from the sample firm's rows and from the calls that filled it, so a new route
 // is tried without being listed anywhere.
@@ -72,6 +75,10 @@ export function recordedCalls(route, { calls }) {
   const pattern = new RegExp(`^${route.path.replace(/:\w+/g, "[^/]+")}$`);
   return calls.filter(({ method, path }) => method === route.method && pattern.test(path));
 }
+
+/** A client that a route with an `access` of its own lets in: the holder of a portal link, or else the member. */
+export const callerOf = (route, { origin, sample, signedInAs }, member) =>
+  route.access === linkHolder ? apiClient(origin, tokenIn(sample.portalUrl)) : signedInAs(member);
 
 /** Ways to call a route with the sample firm's real ids, as `{ path, body }`. */
 export function attemptsAt(route, installation) {

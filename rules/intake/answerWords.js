@@ -55,7 +55,7 @@ const debtInWords = (debt) =>
       debt.creditorName,
       formatMoney(debt.amountCents),
       debt.description,
-      debt.accountLast4 && `Account ending ${debt.accountLast4}`,
+      debt.accountLast4 && `Ends in ${debt.accountLast4}`,
     ],
     "\n",
   );

@@ -1,6 +1,6 @@
 import { debtKind } from "../debts/debtKind.js";
 import { validValues } from "../fields/checkFields.js";
-import { fieldsAlong } from "../fields/fieldTree.js";
+import { fieldNamed } from "../fields/fieldTree.js";
 import { hiddenSsn } from "../fields/ssnMasks.js";
 import { optionsFrom } from "../fields/valueKinds.js";
 import { applyPatch, listChanges, patchOf, valueAt } from "../patches.js";
@@ -20,6 +20,8 @@ export const payloadsIn = (caseData) =>
     steps.map(({ name }) => [name, sectionKind.valuesOf(sectionIn(caseData, name)).payload]),
   );
 
+const fieldOf = ({ section, field }) => fieldNamed(stepNamed(section).fields, field);
+
 function againstDebt(conflict, debt) {
   if (!debt) return conflict.debtorValue && { ...conflict, staffValue: null };
   const { creditorName, amountCents, accountLast4, description } = debt;
@@ -28,7 +30,7 @@ function againstDebt(conflict, debt) {
 
 function againstPayload(conflict, payload) {
   const path = conflict.field.split(".");
-  const { field } = fieldsAlong(stepNamed(conflict.section).fields, path).at(-1);
+  const field = fieldOf(conflict);
   const ours = isBlank(valueAt(payload, path)) ? null : valueAt(payload, path);
   if (field.secret) return { ...conflict, staffValue: ours && hiddenSsn(ours) };
   const isRowGone = !valueAt(payload, path.slice(0, -1));
@@ -98,8 +100,9 @@ export function planSettlement(intake, caseData, { version, ...decision }, newId
     checkSeen(sectionKind, sectionIn(caseData, section));
     const path = field.split(".");
     // A conflict holds only the end of an SSN.
-    const theirs =
-      path.at(-1) === "ssn" ? valueAt(intake.lastImport.answers.debtor, path) : conflict.debtorValue;
+    const theirs = fieldOf(conflict).secret
+      ? valueAt(intake.lastImport.answers.debtor, path)
+      : conflict.debtorValue;
     plan.patches[section] = patchOf(listChanges(conflict.staffValue, theirs, path));
   }
   return plan;

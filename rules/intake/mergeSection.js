@@ -20,8 +20,8 @@ export function editedNames(changes) {
 }
 
 /** Gives `claim(row)`: the id of one of our rows that is the same car, job or child, each at most once. */
-function rowMatcher(field, ours, takenIds) {
-  const titleWords = (row) => plainWords(field.titleOf(row, {}) ?? "");
+function rowMatcher(field, ours, takenIds, context) {
+  const titleWords = (row) => plainWords(field.titleOf(row, context) ?? "");
   const isWithin = (some, all) => some.length > 0 && some.every((word) => all.includes(word));
   let free = Object.entries(ours)
     .filter(([id]) => !takenIds.has(id))
@@ -89,7 +89,7 @@ export function mergeSection(fields, values, { edited, placed: placedBefore = {}
     const { ours = {}, theirs, earlier } = sides;
     const nameOf = (id) => [...path, id].join(".");
     const ids = Object.keys({ ...earlier, ...theirs });
-    const claim = rowMatcher(field, ours, new Set(ids.map((id) => placed[nameOf(id)] ?? id)));
+    const claim = rowMatcher(field, ours, new Set(ids.map((id) => placed[nameOf(id)] ?? id)), context);
     let room = field.max - Object.keys(ours).length;
     for (const id of ids.filter((id) => !sameValue(theirs?.[id], earlier?.[id]))) {
       const ourId = (placed[nameOf(id)] ??= (!ours[id] && theirs?.[id] && claim(theirs[id])) || id);

@@ -22,6 +22,17 @@ function conflictsAfter(intake, section, reviewed) {
   return [...standing, ...found];
 }
 
+/** The client's answers, with what they imply: giving an SSN says that there is one. */
+function answersToImport(caseRecord, intake) {
+  const answers = countedAnswers(caseRecord, intake.answers);
+  answers.assets.assets = mapValues(answers.assets.assets ?? {}, (asset) => ({
+    category: "other",
+    ...asset,
+  }));
+  for (const person of [answers.debtor, answers.debtor.spouse]) if (person?.ssn) person.hasNoSsn = false;
+  return answers;
+}
+
 /**
  * What importing does to a case: `patches` by section, `debtWrites` (mergeDebts.js) and the `intake` afterwards.
  * Only what the client has changed since the last import is looked at. `ssns` are the case's full numbers, and
@@ -39,11 +50,9 @@ export function planImport(intake, caseData, { ssns, staffSaves, newId }) {
   const ours = applyPatch(payloadsIn(caseData), {
     debtor: { ssn: ssns.debtor, spouse: { ssn: ssns.spouse } },
   });
-  const answers = countedAnswers(caseRecord, intake.answers);
-  answers.assets.assets = mapValues(answers.assets.assets ?? {}, (asset) => ({
-    category: "other",
-    ...asset,
-  }));
+  const answers = answersToImport(caseRecord, intake);
+  // A home is told from other property by its street, whoever gave that.
+  context.debtor.address.street ??= answers.debtor.address?.street;
   const [placed, conflicts] = [{}, []];
 
   function assetIdFor(clientsId) {

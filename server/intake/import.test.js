@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import fc from "fast-check";
 import { createMemoryApi } from "../../dev/memoryApi/createMemoryApi.js";
+import { sampleHousehold } from "../../dev/sampleFirm/sampleHousehold.js";
+import { compacted, mapLeaves } from "../../rules/fields/fieldTree.js";
 import { conflictInWords } from "../../rules/intake/answerWords.js";
+import { listChanges } from "../../rules/patches.js";
+import { stepNamed } from "../../rules/workflow/steps.js";
 import { atOnce, refused } from "../test/answers.js";
 import { aCaseWithClient } from "../test/intakeSteps.js";
-import { startTestServer } from "../test/testServer.js";
+import { aCase, startTestServer } from "../test/testServer.js";
 
 const server = await startTestServer();
 after(server.stop);
@@ -214,4 +219,44 @@ test("a second submission brings only what the client changed, and undoes nothin
     ["charityCents", 400, null],
   ]);
   assert.deepEqual(debtsIn(await dashboard()), ["Alder 120 intake", "Alder 150 intake"]);
+});
+
+test("a home is one asset however its address was given, and an SSN contradicts having none", async () => {
+  const { edit, importing, payloadOf } = await aCaseWithClient(staff);
+  await edit("debtor", { hasNoSsn: true });
+  await edit("assets", { assets: { house: { category: "realEstate", address: home } } });
+  const conflicts = await importing({
+    debtor: { ssn: "987-65-4321", address: home },
+    assets: { assets: { mine: { category: "realEstate", isHome: true } } },
+  });
+  assert.deepEqual(sides(conflicts)[0], ["hasNoSsn", true, false]);
+  assert.deepEqual(Object.keys((await payloadOf("assets")).assets), ["house"]);
+});
+
+test("whatever both have filled in, an import changes none of the staff's values and each conflict can be settled", async () => {
+  const filer = aCase({ chapter: 13, joint: true, jointDebtorName: "Lee Whitfield" });
+  const sections = ["debtor", "assets", "income", "expenses"];
+  const partlyFilled = fc.tuple(fc.nat(4), fc.infiniteStream(fc.boolean())).map(([number, tosses]) => {
+    const whole = sampleHousehold(filer, number);
+    const some = (value, { required }) => (required || tosses.next().value ? value : null);
+    return Object.fromEntries(
+      sections.map((name) => [name, compacted(mapLeaves(stepNamed(name).fields, whole[name], some))]),
+    );
+  });
+  const property = fc.asyncProperty(partlyFilled, partlyFilled, async (ours, theirs) => {
+    const { edit, importing, payloadOf, settle } = await aCaseWithClient(staff, filer);
+    const before = {};
+    for (const name of sections) before[name] = (await edit(name, ours[name])).payload;
+    const conflicts = await importing(theirs);
+    for (const name of sections)
+      assert.deepEqual(
+        listChanges(before[name], await payloadOf(name)).filter(({ from }) => from !== null),
+        [],
+      );
+    for (const conflict of conflicts) {
+      assert.ok(conflictInWords(conflict, before[conflict.section]).theirs);
+      assert.equal((await settle(conflict, "debtor")).status, 200);
+    }
+  });
+  await fc.assert(property, { seed: 11, numRuns: 5, endOnFailure: true });
 });

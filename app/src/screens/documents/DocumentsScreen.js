@@ -1,8 +1,10 @@
+import { StyleSheet } from "react-native";
 import CasePage from "../../components/cases/CasePage";
 import Columns from "../../components/common/Columns";
 import { layout } from "../../components/common/layout";
 import Notice from "../../components/common/Notice";
 import Section from "../../components/common/Section";
+import TextLink from "../../components/common/TextLink";
 import ChecklistPanel from "../../components/documents/ChecklistPanel";
 import NeededList from "../../components/documents/NeededList";
 import OnFileSection from "../../components/documents/OnFileSection";
@@ -19,7 +21,7 @@ export default function DocumentsScreen({ navigation }) {
   const { readOnly } = useWorkspace();
   const { items, looseUploads, progress } = useChecklist();
   const hasChecklist = Boolean(useCaseDashboard().summary);
-  const addRow = { label: "Add to checklist", onPress: () => navigation.navigate("NewDocument", { caseId }) };
+  const askClient = { label: "Ask the client", onPress: () => navigation.navigate("Intake", { caseId }) };
 
   return (
     <DropZone label="Add to this case" onFiles={useAddFiles()} disabled={readOnly} style={layout.fill}>
@@ -27,11 +29,19 @@ export default function DocumentsScreen({ navigation }) {
         {hasChecklist ? <ChecklistPanel progress={progress} /> : <Notice text={NO_CHECKLIST_YET} />}
         <Columns
           first={
-            <Section title="Still needed" action={!readOnly && addRow}>
+            <Section title="Still needed" action={!readOnly && askClient}>
               {hasChecklist && !progress.missing && (
                 <Notice tone="green" text="No required document is missing." />
               )}
               <NeededList items={items.filter(({ files }) => !files.length)} />
+              {!readOnly && (
+                <TextLink
+                  label="Add to checklist"
+                  icon="add-circle-outline"
+                  onPress={() => navigation.navigate("NewDocument", { caseId })}
+                  style={styles.addRow}
+                />
+              )}
             </Section>
           }
           second={
@@ -42,3 +52,7 @@ export default function DocumentsScreen({ navigation }) {
     </DropZone>
   );
 }
+
+const styles = StyleSheet.create({
+  addRow: { alignSelf: "flex-start", marginVertical: -8 },
+});

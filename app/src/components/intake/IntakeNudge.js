@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { countOf } from "../../../../rules/text";
+import { useIntake } from "../../hooks/useIntake";
+import ListRow from "../common/ListRow";
+import RowPanel from "../common/RowPanel";
+
+/** On Overview, for as long as the client's answers are waiting for someone. */
+export default function IntakeNudge() {
+  const navigation = useNavigation();
+  const { intake, conflicts } = useIntake();
+  if (!intake?.awaitsImport && !conflicts.length) return null;
+  const look = intake.awaitsImport
+    ? {
+        icon: "download-outline",
+        tone: "teal",
+        title: "The client's answers are in",
+        subtitle: "Import them into the case",
+      }
+    : {
+        icon: "git-compare-outline",
+        tone: "amber",
+        title: `${countOf(conflicts.length, "difference")} to settle`,
+        subtitle: "From the client's questionnaire",
+      };
+  return (
+    <RowPanel>
+      <ListRow {...look} onPress={() => navigation.navigate("Intake", { caseId: intake.caseId })} />
+    </RowPanel>
+  );
+}

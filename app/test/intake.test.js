@@ -21,7 +21,8 @@ test("check 11: a link is shared from the phone, and the import lists the phone 
   await press("Share");
 
   await setReachable(false);
-  expect(await screen.findByRole("button", { name: "New link" })).toBeDisabled();
+  await screen.findByText(/needs a connection/);
+  expect(screen.getByRole("button", { name: "New link" })).toBeDisabled();
   const client = api.clientFor(tokenIn(share.mock.calls[0][0].message));
   await client.put("/portal/debtor", { payload: { phone: "217-555-0199", firstName: "Nora" } });
   await client.post("/portal/submit");

@@ -9,8 +9,11 @@ import { fontAssets } from "./src/constants/fonts";
 import RootNavigator from "./src/navigation/RootNavigator";
 import NeedsHttpsScreen from "./src/screens/auth/NeedsHttpsScreen";
 import { needsHttps } from "./src/services/host";
+import { ClientPortal, isPortalPage } from "./src/services/portal/portalPage";
 
 SplashScreen.preventAutoHideAsync();
+
+const Screens = isPortalPage ? ClientPortal : RootNavigator;
 
 export default function Quittance() {
   const [fontsLoaded, fontError] = useFonts(fontAssets);
@@ -23,7 +26,7 @@ export default function Quittance() {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <CrashGuard>{needsHttps ? <NeedsHttpsScreen /> : <RootNavigator />}</CrashGuard>
+      <CrashGuard>{needsHttps ? <NeedsHttpsScreen /> : <Screens />}</CrashGuard>
       <QuestionHost />
       <ToastHost />
     </SafeAreaProvider>

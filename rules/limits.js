@@ -8,6 +8,7 @@ export const limits = {
   debtsInCase: 10_000,
   assetsInCase: 500,
   rowsInList: 50,
+  intake: { days: 14, debts: 500, characters: 500_000, saves: 20_000, files: 200, bytes: 500 * MEGABYTE },
   searchCharacters: 200,
   pageSize: 50,
   largestPageSize: 200,

@@ -5,7 +5,7 @@ import * as accountForms from "../rules/accounts/accountFields.js";
 import { limits } from "../rules/limits.js";
 import { isMap } from "../rules/patches.js";
 import { recordKinds } from "../rules/records/recordKinds.js";
-import { allRoutes, attemptsAt, bodyLike, fieldsOf } from "./test/routeAttempts.js";
+import { allRoutes, attemptsAt, bodyLike, callerOf, fieldsOf } from "./test/routeAttempts.js";
 import { databaseState, startSampleInstallation } from "./test/sampleInstallation.js";
 
 const RUNS = Number(process.env.BAD_INPUT_RUNS ?? 30);
@@ -128,7 +128,7 @@ for (const route of allRoutes) {
         faultsFor(route, good),
         async ({ path = good.path, place, value, wholeBody }) => {
           if (route.access) await server.liftLimits();
-          const client = route.access ? await server.signedInAs(partner) : partner;
+          const client = route.access ? await callerOf(route, server, partner) : partner;
           const { version } = route.method === "PUT" ? (await partner.send("GET", good.path)).body : {};
           const fields = { ...fieldsOf(good.body), version };
           const body = place

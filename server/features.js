@@ -7,6 +7,7 @@ import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
+import { intakeFeature } from "./intake/intakeFeature.js";
 import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
@@ -29,6 +30,7 @@ export const features = [
   workflowFeature,
   debtFeature,
   documentFeature,
+  intakeFeature,
   calendarFeature,
   taskFeature,
   historyFeature,

@@ -17,10 +17,14 @@ function saveSection(request) {
   const { records, body } = request;
   const current = readSection(request);
   checkVersion(sectionKind, current, body.version);
+  return writeSection(records, "update", current, body);
+}
+
+export function writeSection(records, action, current, body) {
   const values = sectionKind.check(current, body);
   const { ssns, ...shown } = setSsnsApart({ ...current, ...values });
   records.table("ssns").set(current.id, { ...records.table("ssns").get(current.id), ...ssns });
-  return records.write("section", "update", current, { ...values, ...shown });
+  return records.write("section", action, current, { ...values, ...shown });
 }
 
 function showSsn({ state, records, actor, params, body }) {

@@ -1,5 +1,6 @@
 import { districts } from "../districts.js";
 import { optionsFrom } from "../fields/valueKinds.js";
+import { intakeDeeds } from "../intake/intakeDeeds.js";
 import { demand } from "../permissions.js";
 import { invalid } from "../problems.js";
 import { defineRecordKind } from "../records/defineRecordKind.js";
@@ -95,7 +96,7 @@ export const caseKind = defineRecordKind({
   crossCheck,
   caseIdOf: (record) => record.id,
   derive: (current, values) => statusTrail(current, values.status),
-  deeds: { undoFiled: "Filed status taken back" },
+  deeds: { undoFiled: "Filed status taken back", ...intakeDeeds },
   checkDelete(record) {
     if (wasFiled(record))
       throw invalid({ status: "A filed case cannot be deleted. Close it instead." }, "case_filed");

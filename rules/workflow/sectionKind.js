@@ -1,11 +1,12 @@
 import { checkEveryField, checkFields } from "../fields/checkFields.js";
 import { fieldsAlong, shapedValues, withoutNulls } from "../fields/fieldTree.js";
 import { describeFieldChange, rowTitle } from "../fields/fieldWords.js";
+import { importDeedsOf } from "../intake/intakeDeeds.js";
 import { applyPatch, isEmpty, isMap, valueAt } from "../patches.js";
 import { invalid, notFound } from "../problems.js";
 import { defineRecordKind } from "../records/defineRecordKind.js";
 import { setSsnsApart, showSsnActions, strayMaskErrors, withSsnMasks } from "./sectionSsns.js";
-import { stepNamed } from "./steps.js";
+import { stepNamed, steps } from "./steps.js";
 
 export function sectionId(caseId, name) {
   if (!stepNamed(name)) throw notFound(sectionKind.noun);
@@ -78,6 +79,7 @@ export const sectionKind = defineRecordKind({
   collection: "sections",
   fields: { caseId: { kind: "link", label: "Case", fixed: true }, ...marks },
   deeds: {
+    ...importDeedsOf(steps),
     [showSsnActions.debtor]: "The debtor's full SSN was shown",
     [showSsnActions.spouse]: "The joint debtor's full SSN was shown",
   },

@@ -12,6 +12,7 @@ import DocumentScreen from "../screens/documents/DocumentScreen";
 import EditDocumentScreen from "../screens/documents/EditDocumentScreen";
 import { firmSettings } from "../screens/firm/firmSettings";
 import FirmSettingsScreen from "../screens/firm/FirmSettingsScreen";
+import { intakeScreens } from "../screens/intake/intakeScreens";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import EditTaskScreen from "../screens/tasks/EditTaskScreen";
 import NewTaskScreen from "../screens/tasks/NewTaskScreen";
@@ -48,6 +49,7 @@ export const stackScreens = [
     path: "cases/:caseId/documents/:recordId/edit",
     component: EditDocumentScreen,
   },
+  ...intakeScreens,
   { name: "NewTask", title: "New task", path: "cases/:caseId/tasks/new", component: NewTaskScreen },
   { name: "EditTask", title: "Edit task", path: "cases/:caseId/tasks/:recordId", component: EditTaskScreen },
   { name: "NewCaseEvent", title: "New event", path: "cases/:caseId/events/new", component: NewEventScreen },

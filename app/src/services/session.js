@@ -7,6 +7,7 @@ import { transport } from "./api/transport";
 import { deviceStorage } from "./deviceStorage";
 import { defaultServer, onChangedElsewhere } from "./host";
 import { makePasswordCheck, passesCheck } from "./passwordCheck";
+import { isPortalPage } from "./portal/portalPage";
 import { secretStore } from "./secretStore";
 import { clearWayFor, scopeOf, wipeCache, wipeDrafts, wipeEverything } from "./userStorage";
 import { openUserWorkspace } from "./userWorkspace";
@@ -67,7 +68,7 @@ export const restoreSession = () =>
     else await become(account, { token });
   });
 
-onChangedElsewhere([ACCOUNT_KEY, TOKEN_NAME], restoreSession);
+if (!isPortalPage) onChangedElsewhere([ACCOUNT_KEY, TOKEN_NAME], restoreSession);
 
 const amendAccount = (userId, changes) =>
   inTurn(async () => {

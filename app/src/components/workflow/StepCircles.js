@@ -18,19 +18,22 @@ const looks = {
 };
 
 /** The five steps, joined by lines. Each shows whether it is complete, and leads to its form. */
-export default function StepCircles({ workflow, current, onChoose }) {
+export default function StepCircles({ workflow, ...choice }) {
   const unfinished = useMemo(() => unfinishedSteps(workflow), [workflow]);
-  function lookOf(step) {
-    if (!unfinished.includes(step)) return looks.complete;
-    return workflow.reviewedSteps.includes(step.name) ? looks.lacking : looks.ahead;
+  function standingOf(step) {
+    if (!unfinished.includes(step)) return "complete";
+    return workflow.reviewedSteps.includes(step.name) ? "lacking" : "ahead";
   }
+  return <StepStrip label="Workflow steps" steps={steps} standingOf={standingOf} {...choice} />;
+}
 
+export function StepStrip({ label, steps, standingOf, current, onChoose }) {
   return (
     <View style={styles.strip}>
-      <View role="tablist" aria-label="Workflow steps" style={styles.steps}>
+      <View role="tablist" aria-label={label} style={styles.steps}>
         {steps.map((step, place) => {
           const isCurrent = step === current;
-          const look = lookOf(step);
+          const look = looks[standingOf(step)];
           const { text, ground } = isCurrent ? LIT : look;
           return (
             <Tappable

@@ -10,6 +10,8 @@ import Row from "../../components/common/Row";
 import DocumentsMeter from "../../components/documents/DocumentsMeter";
 import ComingUp from "../../components/events/ComingUp";
 import LatestChanges from "../../components/history/LatestChanges";
+import IntakeNudge from "../../components/intake/IntakeNudge";
+import IntakeShortcut from "../../components/intake/IntakeShortcut";
 import MeetingNotes from "../../components/notes/MeetingNotes";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
@@ -32,12 +34,14 @@ export default function OverviewScreen({ navigation }) {
             </CaseStanding>
             <Row gap={8}>
               <CallShortcut />
+              <IntakeShortcut />
               <Shortcut
                 label="History"
                 icon="time-outline"
                 onPress={() => navigation.navigate("History", { caseId })}
               />
             </Row>
+            <IntakeNudge />
             <CaseFacts />
             <CaseFigures />
           </>

@@ -12,10 +12,12 @@ async function download({ name, content }) {
   setTimeout(() => URL.revokeObjectURL(href), TIME_TO_START_DOWNLOAD);
 }
 
-const share = (file) =>
-  navigator.share(asShare(file)).catch((error) => {
+export const shareThroughBrowser = (data) =>
+  navigator.share(data).catch((error) => {
     if (error.name !== "AbortError") throw error;
   });
+
+const share = (file) => shareThroughBrowser(asShare(file));
 
 const canShare = navigator.canShare?.(asShare({ name: "document.pdf", mediaType: PDF, content: "" }));
 

@@ -1,0 +1,100 @@
+import { beginText, endText, grayscale, moveText, PDFName, setFontAndSize, showText } from "@cantoo/pdf-lib";
+import { cleanLine } from "../../rules/text.js";
+
+const SIZES = [9, 8.5, 8, 7.5, 7, 6.5, 6];
+const LEADING = 1.12;
+const PADDING = 1.5;
+
+const letterWidths = new WeakMap();
+
+/** Adds up remembered letter widths, which is far quicker than laying the text out. */
+export function widthOf(font, text, size) {
+  if (!letterWidths.has(font)) letterWidths.set(font, new Map());
+  const widths = letterWidths.get(font);
+  let width = 0;
+  for (const letter of text) {
+    if (!widths.has(letter)) widths.set(letter, font.widthOfTextAtSize(letter, 1));
+    width += widths.get(letter);
+  }
+  return width * size;
+}
+
+/** One line in black, from its baseline's left end. */
+export function drawLine(page, font, text, { x, y, size }) {
+  const key = PDFName.of(`Quittance${font.ref.objectNumber}`);
+  page.node.setFontDictionary(key, font.ref);
+  page.pushOperators(
+    beginText(),
+    setFontAndSize(key, size),
+    moveText(x, y),
+    showText(font.encodeText(text)),
+    endText(),
+  );
+}
+
+/** Breaks text at spaces, where `widthAt(index)` is each line's room. A word wider than its line stays whole. */
+export function wrapText(font, text, size, widthAt) {
+  const lines = [];
+  for (const word of text.split(" ")) {
+    const longer = `${lines.at(-1)} ${word}`;
+    if (lines.length && widthOf(font, longer, size) <= widthAt(lines.length - 1))
+      lines[lines.length - 1] = longer;
+    else lines.push(word);
+  }
+  return lines;
+}
+
+function baselinesIn({ x, y, width, height }, size) {
+  const count = Math.max(Math.floor((height - PADDING) / (size * LEADING)), 1);
+  const top = count === 1 ? y + Math.min(3.5, (height - size * 0.7) / 2) : y + height - size - 0.5;
+  return Array.from({ length: count }, (_, line) => ({
+    x: x + PADDING,
+    y: top - line * size * LEADING,
+    width: width - 2 * PADDING,
+  }));
+}
+
+function drawCentred(page, font, text, { x, y, width, height }, size) {
+  drawLine(page, font, text, {
+    x: x + (width - widthOf(font, text, size)) / 2,
+    y: y + (height - size * 0.7) / 2,
+    size,
+  });
+}
+
+/**
+ * Draws text in a box, or through several in turn, wrapped and shrunk to fit. When it would be too small to read,
+ * draws nothing and returns false. `align` is "left" or "right".
+ */
+export function drawFitted(page, { regular: font }, value, boxOrBoxes, { align = "left" } = {}) {
+  const text = cleanLine(value);
+  const boxes = [boxOrBoxes].flat();
+  const [first] = boxes;
+  if (text.length <= first.cells) {
+    const width = first.width / first.cells;
+    [...text].forEach((letter, cell) =>
+      drawCentred(page, font, letter, { ...first, x: first.x + cell * width, width }, SIZES[0]),
+    );
+    return true;
+  }
+  for (const size of SIZES) {
+    const baselines = boxes.flatMap((box) => baselinesIn(box, size));
+    const roomAt = (index) => baselines[index]?.width ?? 0;
+    const lines = wrapText(font, text, size, roomAt);
+    const spare = lines.map((line, index) => roomAt(index) - widthOf(font, line, size));
+    if (spare.some((room) => room < 0)) continue;
+    lines.forEach((line, index) => {
+      const { x, y } = baselines[index];
+      drawLine(page, font, line, { x: align === "right" ? x + spare[index] : x, y, size });
+    });
+    return true;
+  }
+  return false;
+}
+
+export const drawTick = (page, fonts, box) =>
+  drawCentred(page, fonts.bold, "X", box, Math.min(box.height, SIZES[0]));
+
+/** Paints over what the page prints under a box, as the field's own background did. */
+export const coverBox = (page, { x, y, width, height }) =>
+  page.drawRectangle({ x, y, width, height, color: grayscale(1) });

@@ -39,8 +39,12 @@ export function appendAttachment(pdf, { regular, bold }, form, caption, entries)
   }
   for (const { heading, text } of entries) {
     const lines = [...linesOf(bold, heading), ...linesOf(regular, text)];
-    if (y - lines.length * LINE < MARGIN) startSheet();
-    write(lines);
+    // A heading stays with the start of its text.
+    if (y - 2 * LINE < MARGIN) startSheet();
+    for (const line of lines) {
+      if (y < MARGIN) startSheet();
+      write([line]);
+    }
     y -= LINE / 2;
   }
 }

@@ -13,11 +13,12 @@ create table bar_admissions (
 );
 
 create table firm_forms (
+  id uuid primary key default gen_random_uuid(),
   firm_id uuid not null references firms,
   form_id text not null,
   edition text not null,
   storage_path text not null,
   file_name text not null,
   added_at timestamptz(3) not null default now(),
-  primary key (firm_id, form_id)
+  unique (firm_id, form_id)
 );

@@ -37,7 +37,8 @@ function createWriter(pdf, fonts, form, caption) {
     if (drawFitted(page, fonts, text, boxes, { align })) return;
     const key = `${line} ${text}`;
     const number = notes.get(key)?.number ?? notes.size + 1;
-    notes.set(key, { number, text, heading: `Note ${number}${line ? `, line ${line}` : ""}` });
+    const place = line ? `line ${line}` : `page ${answers.pageNumber ?? 1}`;
+    if (!notes.has(key)) notes.set(key, { number, text, heading: `Note ${number}, from ${place}` });
     [`See attached note ${number}`, `Note ${number}`, `*${number}`].some((mark) =>
       drawFitted(page, fonts, mark, boxes, { align }),
     );

@@ -2,6 +2,8 @@ import { beginText, endText, grayscale, moveText, PDFName, setFontAndSize, showT
 import { cleanLine } from "../../rules/text.js";
 
 const SIZES = [9, 8.5, 8, 7.5, 7, 6.5, 6];
+// A row or page number shrinks further, since a pointer to another sheet would be no shorter.
+const NUMBERING = { pattern: /^[\d.]{1,7}$/, sizes: [...SIZES, 5, 4] };
 const LEADING = 1.12;
 const PADDING = 1.5;
 
@@ -77,7 +79,7 @@ export function drawFitted(page, { regular: font }, value, boxOrBoxes, { align =
     );
     return true;
   }
-  for (const size of SIZES) {
+  for (const size of NUMBERING.pattern.test(text) ? NUMBERING.sizes : SIZES) {
     const baselines = boxes.flatMap((box) => baselinesIn(box, size));
     const roomAt = (index) => baselines[index]?.width ?? 0;
     const lines = wrapText(font, text, size, roomAt);

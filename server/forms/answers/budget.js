@@ -1,6 +1,7 @@
 import { mapValues } from "../../../rules/fields/fieldTree.js";
-import { amountsOnLines, totalsByLine } from "../../../rules/workflow/formLines.js";
+import { addressLine, joined } from "../../../rules/forms/printedText.js";
 import { expenseLineFields } from "../../../rules/workflow/expenseFields.js";
+import { amountsOnLines, totalsByLine } from "../../../rules/workflow/formLines.js";
 import {
   deductionFields,
   earnerOf,
@@ -14,7 +15,7 @@ import {
   monthlyBudget,
   securedPayments,
 } from "../../../rules/workflow/totals.js";
-import { addressLine, joined, missingAnswers, overflow, reviewOf } from "./wording.js";
+import { missingAnswers, overflow, reviewOf } from "./wording.js";
 
 // Forms 106I and 106J.
 

@@ -1,8 +1,9 @@
 import { mapValues } from "../../../rules/fields/fieldTree.js";
+import { joined } from "../../../rules/forms/printedText.js";
 import { sumOf } from "../../../rules/money.js";
 import { totalsByLine } from "../../../rules/workflow/formLines.js";
 import { collateralOf, debtClassOf, largestFirst, priorityPartOf } from "../../../rules/workflow/totals.js";
-import { entryGaps, joined, reviewOf } from "./wording.js";
+import { entryGaps, reviewOf } from "./wording.js";
 
 // Forms 106D and 106E/F.
 

@@ -2,11 +2,12 @@ import { formatTypedDate } from "../../../rules/dates.js";
 import { districtById } from "../../../rules/districts.js";
 import { offeredOptions } from "../../../rules/fields/answers.js";
 import { lastFourOf } from "../../../rules/fields/ssnMasks.js";
+import { addressLine, joined } from "../../../rules/forms/printedText.js";
 import { listInWords } from "../../../rules/text.js";
 import { fullName } from "../../../rules/workflow/names.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
 import { assetTotals, debtTotals } from "../../../rules/workflow/totals.js";
-import { addressLine, joined, missingAnswers, optionLabel, overflow, reviewOf } from "./wording.js";
+import { missingAnswers, optionLabel, overflow, reviewOf } from "./wording.js";
 
 // Forms 101 and 121.
 

@@ -1,4 +1,5 @@
 import { mapValues } from "../../../rules/fields/fieldTree.js";
+import { addressLine, joined } from "../../../rules/forms/printedText.js";
 import { formatMoney } from "../../../rules/money.js";
 import { formatCount } from "../../../rules/text.js";
 import { assetCategories, categoryOf } from "../../../rules/workflow/assetCategories.js";
@@ -6,7 +7,7 @@ import { addressOfAsset } from "../../../rules/workflow/assetFields.js";
 import { totalsByLine } from "../../../rules/workflow/formLines.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
 import { assetTotals } from "../../../rules/workflow/totals.js";
-import { addressLine, entryGaps, joined, optionLabel, reviewOf } from "./wording.js";
+import { entryGaps, optionLabel, reviewOf } from "./wording.js";
 
 // Form 106A/B.
 

@@ -1,13 +1,9 @@
 import { gapsIn } from "../../../rules/fields/answers.js";
+import { joined } from "../../../rules/forms/printedText.js";
 import { inSentence, listInWords } from "../../../rules/text.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
 
 const MOST_LINES_NAMED = 6;
-
-export const joined = (parts, separator = ", ") => parts.filter(Boolean).join(separator);
-
-export const addressLine = ({ street, street2, city, state, zip }) =>
-  joined([street, street2, city, joined([state, zip], " ")]);
 
 export const optionLabel = (field, value) => field.options.find((option) => option.value === value)?.label;
 

@@ -44,7 +44,7 @@ const additions = {
     hasMailingAddress: true,
     mailingAddress: place,
     otherNames: rowsOf("name", 3, (n) => ({ firstName: "Begoña", lastName: `Former${n}` })),
-    tradeNames: rowsOf("trade", 1, () => ({ name: "Begoña's Bakery", ein: "12-3456789" })),
+    tradeNames: rowsOf("trade", 1, () => ({ name: "Begoña's Bakery", ein: "36-0000017" })),
     hasEarlierCases: true,
     earlierCases: rowsOf("case", 1, () => ({
       district: "wiwb",
@@ -75,7 +75,7 @@ const additions = {
       ),
       canoe: item("boat", null, 30_000, { make: "Grumman", ownedBy: "debtor", isCommunity: true }),
       ...rowsOf("account", 2, (n) =>
-        item("bankAccount", `No. 5550001234${n}`, 5001, {
+        item("bankAccount", `ending 123${n}`, 5001, {
           institution: `Credit Union ${n}`,
           accountKind: "checking",
         }),

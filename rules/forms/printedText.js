@@ -1,0 +1,4 @@
+export const joined = (parts, separator = ", ") => parts.filter(Boolean).join(separator);
+
+export const addressLine = ({ street, street2, city, state, zip }) =>
+  joined([street, street2, city, joined([state, zip], " ")]);

@@ -46,7 +46,8 @@ function createWriter(pdf, fonts, form, caption) {
 
   return {
     writePage(page, slots, answers) {
-      for (const slot of slots) writeSlot(page, slot, { caption, ...answers });
+      const withCaption = { caption, ...answers };
+      for (const slot of slots) writeSlot(page, slot, withCaption);
     },
     /** Returns the letters that could not be printed. */
     finish(attached = []) {

@@ -1,4 +1,13 @@
-import { beginText, endText, grayscale, moveText, PDFName, setFontAndSize, showText } from "@cantoo/pdf-lib";
+import {
+  beginText,
+  endText,
+  grayscale,
+  moveText,
+  PDFHexString,
+  PDFName,
+  setFontAndSize,
+  showText,
+} from "@cantoo/pdf-lib";
 import { cleanLine } from "../../rules/text.js";
 
 const SIZES = [9, 8.5, 8, 7.5, 7, 6.5, 6];
@@ -7,19 +16,29 @@ const NUMBERING = { pattern: /^[\d.]{1,7}$/, sizes: [...SIZES, 5, 4] };
 const LEADING = 1.12;
 const PADDING = 1.5;
 
-const letterWidths = new WeakMap();
+// Accents that stand alone, and Hebrew's direction, need the font's own layout. Other text is set letter by letter,
+// which is many times quicker.
+const NEEDS_LAYOUT = /[\p{M}\p{Script=Hebrew}]/u;
 
-/** Adds up remembered letter widths, which is far quicker than laying the text out. */
-export function widthOf(font, text, size) {
-  if (!letterWidths.has(font)) letterWidths.set(font, new Map());
-  const widths = letterWidths.get(font);
-  let width = 0;
-  for (const letter of text) {
-    if (!widths.has(letter)) widths.set(letter, font.widthOfTextAtSize(letter, 1));
-    width += widths.get(letter);
-  }
-  return width * size;
+const lettersByFont = new WeakMap();
+
+function letterIn(font, letter) {
+  if (!lettersByFont.has(font)) lettersByFont.set(font, new Map());
+  const known = lettersByFont.get(font);
+  if (!known.has(letter))
+    known.set(letter, { width: font.widthOfTextAtSize(letter, 1), code: font.encodeText(letter).asString() });
+  return known.get(letter);
 }
+
+export const widthOf = (font, text, size) =>
+  size * [...text].reduce((width, letter) => width + letterIn(font, letter).width, 0);
+
+const encoded = (font, text) =>
+  NEEDS_LAYOUT.test(text)
+    ? font.encodeText(text)
+    : PDFHexString.of([...text].map((letter) => letterIn(font, letter).code).join(""));
+
+const rounded = (points) => Math.round(points * 100) / 100;
 
 /** One line in black, from its baseline's left end. */
 export function drawLine(page, font, text, { x, y, size }) {
@@ -28,8 +47,8 @@ export function drawLine(page, font, text, { x, y, size }) {
   page.pushOperators(
     beginText(),
     setFontAndSize(key, size),
-    moveText(x, y),
-    showText(font.encodeText(text)),
+    moveText(rounded(x), rounded(y)),
+    showText(encoded(font, text)),
     endText(),
   );
 }

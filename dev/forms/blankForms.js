@@ -87,6 +87,7 @@ export async function standInForm({ id, number, title, edition }, map = storedMa
       drawLine(page, font, labelOf(slot), { ...place, size: 4.5 });
     }
   }
+  drawLine(pdf.getPage(0), font, title, { x: 30, y: 562, size: 16 });
   const bytes = await pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
   return { name: `${id}-sample.pdf`, bytes };
 }

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { officialForms } from "../../rules/forms/officialForms.js";
+import { standInForm } from "../../dev/forms/blankForms.js";
+import { formById, officialForms } from "../../rules/forms/officialForms.js";
 import { parseMoney, sumOf } from "../../rules/money.js";
 import { readWorkflow } from "../../rules/workflow/readWorkflow.js";
 import { openPdf, readBoxes } from "../pdf/fillablePdf.js";
@@ -34,6 +35,11 @@ test("F6: every letter of a name prints, on every page of every public form", as
     assert.match(texts[0], /Northern District of Illinois/, id);
     assert.doesNotMatch(texts.join("").replace(/[ -]/g, ""), /123456789|12703456/, id);
   }
+});
+
+test("a filled stand-in still says that it is a sample", async () => {
+  const { texts } = await fillAndRead("b106dec", facts, standInForm(formById("b106dec")));
+  assert.match(texts[0], /^Sample, not for filing/);
 });
 
 test("a letter that the font lacks is reported", async () => {

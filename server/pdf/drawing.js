@@ -4,7 +4,6 @@ import {
   grayscale,
   moveText,
   PDFHexString,
-  PDFName,
   setFontAndSize,
   showText,
 } from "@cantoo/pdf-lib";
@@ -20,15 +19,23 @@ const PADDING = 1.5;
 // which is many times quicker.
 const NEEDS_LAYOUT = /[\p{M}\p{Script=Hebrew}]/u;
 
-const lettersByFont = new WeakMap();
-
-function letterIn(font, letter) {
-  if (!lettersByFont.has(font)) lettersByFont.set(font, new Map());
-  const known = lettersByFont.get(font);
-  if (!known.has(letter))
-    known.set(letter, { width: font.widthOfTextAtSize(letter, 1), code: font.encodeText(letter).asString() });
-  return known.get(letter);
+/** Works out `make(owner, key)` once, and keeps it for as long as the owner lives. */
+function keptPerOwner(make) {
+  const byOwner = new WeakMap();
+  return (owner, key) => {
+    if (!byOwner.has(owner)) byOwner.set(owner, new Map());
+    const kept = byOwner.get(owner);
+    if (!kept.has(key)) kept.set(key, make(owner, key));
+    return kept.get(key);
+  };
 }
+
+const letterIn = keptPerOwner((font, letter) => ({
+  width: font.widthOfTextAtSize(letter, 1),
+  code: font.encodeText(letter).asString(),
+}));
+
+const fontKeyOn = keptPerOwner((page, font) => page.node.newFontDictionary("Font", font.ref));
 
 export const widthOf = (font, text, size) =>
   size * [...text].reduce((width, letter) => width + letterIn(font, letter).width, 0);
@@ -42,11 +49,9 @@ const rounded = (points) => Math.round(points * 100) / 100;
 
 /** One line in black, from its baseline's left end. */
 export function drawLine(page, font, text, { x, y, size }) {
-  const key = PDFName.of(`Quittance${font.ref.objectNumber}`);
-  page.node.setFontDictionary(key, font.ref);
   page.pushOperators(
     beginText(),
-    setFontAndSize(key, size),
+    setFontAndSize(fontKeyOn(page, font), size),
     moveText(rounded(x), rounded(y)),
     showText(encoded(font, text)),
     endText(),

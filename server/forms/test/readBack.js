@@ -16,13 +16,13 @@ const isInside = (run, { x, y, width, height }) =>
  * Fills a form and reads it with pdf.js. `sheet(index, mapPage)` gives what stands wholly inside each box of a printed
  * page, by the map's names, and for a group of tick boxes the value that is ticked.
  */
-export async function fillAndRead(formId, facts) {
+export async function fillAndRead(formId, facts, blank = bestBlank(formId)) {
   const pdf = await PDFDocument.create();
   const { toComplete } = await appendFilledForm(
     pdf,
     await embedFonts(pdf),
     formId,
-    (await bestBlank(formId)).bytes,
+    (await blank).bytes,
     facts,
   );
   const pages = await readTextRuns(await pdf.save());

@@ -6,5 +6,6 @@ import { seedSampleFirm } from "./sampleFirm/seedSampleFirm.js";
 export async function startDemo(port) {
   const server = await startTestServer({ PORT: port });
   const clientFor = (token) => apiClient(server.origin, token);
-  return { ...server, sample: await seedSampleFirm({ clientFor, codeFor: server.mail.nextCodeFor }) };
+  const installation = { clientFor, codeFor: server.mail.nextCodeFor, prefersCourtBlanks: true };
+  return { ...server, sample: await seedSampleFirm(installation) };
 }

@@ -4,6 +4,7 @@ export const limits = {
   jsonBytes: MEGABYTE,
   jsonDepth: 20,
   upload: { bytes: 25 * MEGABYTE, megapixels: 100, pages: 2000 },
+  blankFormBytes: 10 * MEGABYTE,
   noteCharacters: 50_000,
   debtsInCase: 10_000,
   assetsInCase: 500,

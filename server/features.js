@@ -5,6 +5,7 @@ import { debtFeature } from "./debts/debtFeature.js";
 import { documentFeature } from "./documents/documentFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
+import { formFeature } from "./forms/formFeature.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
 import { integrationFeature } from "./integrations/integrationFeature.js";
@@ -33,5 +34,6 @@ export const features = [
   taskFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
+  formFeature,
   integrationFeature,
 ];

@@ -79,6 +79,8 @@ export const tradeCreditors = [
 ];
 
 export const owedTo = (known, dollars, more) => ({
+  unsecuredKind: "other",
+  subjectToOffset: false,
   ...known,
   amountCents: Math.round(dollars) * 100,
   accountLast4: String(1000 + ((Math.round(dollars) * 37) % 9000)),

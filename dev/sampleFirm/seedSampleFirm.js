@@ -1,6 +1,7 @@
 import { seedCalendar } from "./seedCalendar.js";
 import { seedCases } from "./seedCases.js";
 import { seedDocuments } from "./seedDocuments.js";
+import { seedForms } from "./seedForms.js";
 import { seedMembers } from "./seedMembers.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
@@ -9,7 +10,8 @@ const seeders = [seedWorkflow, seedDocuments, seedCalendar];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);
-  const sample = { ...members, caseIds: await seedCases(members), clientFor: installation.clientFor };
+  const [caseIds] = await Promise.all([seedCases(members), seedForms(members, installation)]);
+  const sample = { ...members, caseIds, clientFor: installation.clientFor };
   for (const seed of seeders) await seed(sample);
   return sample;
 }

@@ -9,6 +9,7 @@ import {
   STAFF_ONLY,
   text,
   typed,
+  yesNo,
 } from "../fields/fieldMakers.js";
 import { forJointCase, forPerson, ifYes, partyOptions } from "../workflow/conditions.js";
 
@@ -91,7 +92,7 @@ const claim = {
   unliquidated: flag("Unliquidated", STAFF_ONLY, { short: true }),
   disputed: flag("Disputed", "I do not agree that I owe this", { short: true }),
   isCommunity: flag("Community debt", STAFF_ONLY, { short: true, when: forPerson }),
-  subjectToOffset: flag("Subject to offset", STAFF_ONLY, { short: true, when: ({ secured }) => !secured }),
+  subjectToOffset: yesNo("Subject to offset", STAFF_ONLY, { needed: false, when: ({ secured }) => !secured }),
 };
 
 const othersToNotify = rows(

@@ -36,6 +36,7 @@ const identity = {
     needed: true,
     when: ({ hasNoSsn }) => !hasNoSsn,
   }),
+  isItin: flag("The number is an ITIN", STAFF_ONLY, { when: ({ hasNoSsn }) => !hasNoSsn }),
 };
 
 const contact = {

@@ -30,8 +30,9 @@ const refusals = {
     fileRefusal("too_complex", "This file took too long to open. Try again, or print it to a new PDF."),
 };
 
-function asFault(error) {
-  if (error.name === "AbortError" || error.code === "ERR_WORKER_OUT_OF_MEMORY") return { fault: "effort" };
+/** For a worker that ran out of time or memory on a file. */
+export function refuseIfTooHard(error) {
+  if (error.name === "AbortError" || error.code === "ERR_WORKER_OUT_OF_MEMORY") throw refusals.effort();
   throw error;
 }
 
@@ -41,7 +42,7 @@ export async function inspectUpload({ req, body }) {
   const mediaType = checkMediaType(await buffer(fs.createReadStream(place, { end: TELLING_BYTES })));
   const inspect = mediaType === PDF ? inspectPdf : inspectImage;
   const { fault, ...found } = await inspect({ place, mediaType, previewPlace: `${place}.jpg` }).catch(
-    asFault,
+    refuseIfTooHard,
   );
   if (fault) throw refusals[fault]();
   await flushFile(place);

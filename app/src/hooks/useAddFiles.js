@@ -4,7 +4,7 @@ import { showToast } from "../services/toast";
 import { useOpenCase } from "./useOpenCase";
 import { useWorkspace } from "./useSession";
 
-const explain = (refused) =>
+export const explainRefusals = (refused) =>
   ask({
     title: refused.length === 1 ? "This file was not added" : `${refused.length} files were not added`,
     message: refused.map(({ name, reason }) => `${name}\n${reason}`).join("\n\n"),
@@ -29,7 +29,7 @@ export function useAddFiles(row) {
     const refused = [];
     for (const file of files)
       await queue(file).catch(({ message }) => refused.push({ name: file.name, reason: message }));
-    if (refused.length) explain(refused);
+    if (refused.length) explainRefusals(refused);
     else if (files.length) showToast(row ? `Saved to ${row.name}` : "Saved");
   };
 }

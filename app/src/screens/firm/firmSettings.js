@@ -11,6 +11,22 @@ export const firmSettings = [
     component: lazy(() => import("./MembersScreen")),
   },
   {
+    name: "FirmProfile",
+    title: "Address and bar numbers",
+    subtitle: "What the petition says about your firm",
+    icon: "business-outline",
+    path: "profile",
+    component: lazy(() => import("./FirmProfileScreen")),
+  },
+  {
+    name: "OfficialForms",
+    title: "Official forms",
+    subtitle: "The court's blank PDFs, which Quittance fills in",
+    icon: "document-text-outline",
+    path: "forms",
+    component: lazy(() => import("./OfficialFormsScreen")),
+  },
+  {
     name: "Connections",
     title: "Connections",
     subtitle: "Credit reports, court filing and your other tools",

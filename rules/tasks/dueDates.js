@@ -1,4 +1,5 @@
 import { addDays, calendarDateOf } from "../dates.js";
+import { countOf } from "../text.js";
 
 // A task's `dueAt` is an instant. A due date is kept as its noon in UTC, which is that date from Hawaii to Guam.
 const NOON = "T12:00:00.000Z";
@@ -12,6 +13,13 @@ export const anchorLabels = {
   petitionDate: "the petition",
   first341Date: "the 341 meeting",
 };
+
+/** "3 days before the 341 meeting". */
+export function offsetInWords({ anchor, offsetDays }) {
+  const sameDay = anchor === "start" ? "on the day" : "on the day of";
+  const offset = `${countOf(Math.abs(offsetDays), "day")} ${offsetDays < 0 ? "before" : "after"}`;
+  return `${offsetDays ? offset : sameDay} ${anchorLabels[anchor]}`;
+}
 
 const CASE_ANCHORS = ["petitionDate", "first341Date"];
 

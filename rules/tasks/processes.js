@@ -1,10 +1,12 @@
 import { v5 as namedId } from "uuid";
+import { spellingKey } from "../csv/cells.js";
 import { anchoredDueAt } from "./dueDates.js";
 
 /*
  * A process is data: `{ id, name, chapters, tasks }`; without `chapters` it suits any. Each task is
  * `{ title, anchor, offsetDays, debtorKind }`, and only its title is needed. `anchor` is "start" (the day that the
  * process is added), "petitionDate" or "first341Date". `debtorKind` keeps it to individuals or to companies.
+ * A firm's process (processKind.js) also has the `documents` that it requires, each `{ name, type }`.
  */
 
 export const processesFor = (processes, { chapter }) =>
@@ -24,4 +26,11 @@ export function tasksToAdd(process, caseRecord, existingTasks, today) {
   }
   for (const { id } of existingTasks) tasks.delete(id);
   return [...tasks.values()];
+}
+
+/** The required documents that a process adds to a case: those whose name is not on its checklist yet. */
+export function documentsToAdd({ documents = [] }, { id: caseId }, existingDocuments) {
+  const wanted = new Map(documents.map((document) => [spellingKey(document.name), document]));
+  for (const { name } of existingDocuments) wanted.delete(spellingKey(name));
+  return [...wanted.values()].map(({ name, type }) => ({ caseId, name, type, required: true }));
 }

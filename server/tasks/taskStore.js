@@ -30,3 +30,10 @@ export const updateDueDates = (db, actor, caseId, tasks) =>
     update tasks set due_at = "dueAt", ${quietStamp}
     from json_to_recordset(${JSON.stringify(tasks)}) as moved (id uuid, "dueAt" timestamptz)
     where firm_id = ${actor.firmId} and case_id = ${caseId} and tasks.id = moved.id`);
+
+export const insertTasks = (db, actor, tasks) =>
+  db.run(sql`
+    insert into tasks (firm_id, id, case_id, title, due_at, done, template_id, anchor, offset_days, updated_by_name)
+    select ${actor.firmId}, id, "caseId", title, "dueAt", false, "templateId", anchor, "offsetDays", ${actor.displayName}
+    from json_to_recordset(${JSON.stringify(tasks)}) as given (
+      id uuid, "caseId" uuid, title text, "dueAt" timestamptz, "templateId" text, anchor text, "offsetDays" integer)`);

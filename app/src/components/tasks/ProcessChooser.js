@@ -1,7 +1,6 @@
 import { useRef } from "react";
 import { calendarDateOf } from "../../../../rules/dates";
-import { processesFor, tasksToAdd } from "../../../../rules/tasks/processes";
-import { countOf } from "../../../../rules/text";
+import { documentsToAdd, processesFor, tasksToAdd } from "../../../../rules/tasks/processes";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
 import { useRecords } from "../../hooks/useSynced";
@@ -10,20 +9,23 @@ import { showToast } from "../../services/toast";
 import ActionButton from "../common/ActionButton";
 import Dialog from "../common/Dialog";
 import ListRow from "../common/ListRow";
+import { workInWords } from "../processes/processWords";
 
-/** Adds the tasks of one of `processes` (rules/tasks/processes.js) to the open case. */
+/** Adds the tasks and required documents of one of `processes` (rules/tasks/processes.js) to the open case. */
 export default function ProcessChooser({ processes, onClose }) {
   const workspace = useWorkspace();
   const caseRecord = useOpenCase();
-  const existing = useRecords("task", caseRecord.id);
+  const existingTasks = useRecords("task", caseRecord.id);
+  const existingDocuments = useRecords("document", caseRecord.id);
   const isAdding = useRef(false);
 
-  async function add(tasks) {
+  async function add(work) {
     if (isAdding.current) return;
     isAdding.current = true;
     onClose();
-    for (const { id, ...task } of tasks) await workspace.create("task", id, task);
-    showToast(`Added ${countOf(tasks.length, "task")}`);
+    for (const { id, ...task } of work.tasks) await workspace.create("task", id, task);
+    for (const document of work.documents) await workspace.create("document", workspace.newId(), document);
+    showToast(`Added ${workInWords(work)}`);
   }
 
   return (
@@ -33,14 +35,18 @@ export default function ProcessChooser({ processes, onClose }) {
       onDismiss={onClose}
     >
       {processesFor(processes, caseRecord).map((process) => {
-        const tasks = tasksToAdd(process, caseRecord, existing, calendarDateOf());
-        const row = tasks.length
-          ? {
-              icon: "list-outline",
-              subtitle: `Adds ${countOf(tasks.length, "task")}`,
-              onPress: () => add(tasks).catch(showFailure),
-            }
-          : { icon: "checkmark", tone: "green", subtitle: "All of its tasks are already here" };
+        const work = {
+          tasks: tasksToAdd(process, caseRecord, existingTasks, calendarDateOf()),
+          documents: documentsToAdd(process, caseRecord, existingDocuments),
+        };
+        const row =
+          work.tasks.length + work.documents.length
+            ? {
+                icon: "list-outline",
+                subtitle: `Adds ${workInWords(work)}`,
+                onPress: () => add(work).catch(showFailure),
+              }
+            : { icon: "checkmark", tone: "green", subtitle: "All of its tasks are already here" };
         return <ListRow key={process.id} title={process.name} {...row} />;
       })}
       <ActionButton label="Cancel" variant="secondary" onPress={onClose} />

@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, startTransition, useOptimistic } from "react";
 import { StyleSheet, View } from "react-native";
 import { isOverdue } from "../../../../rules/tasks/checklist";
-import { anchorLabels, dueDateOf, followsCase } from "../../../../rules/tasks/dueDates";
-import { countOf } from "../../../../rules/text";
+import { dueDateOf, followsCase, offsetInWords } from "../../../../rules/tasks/dueDates";
 import { colors, tones } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
@@ -17,11 +16,10 @@ import CheckField from "../forms/CheckField";
 import WaitingPill from "../sync/WaitingPill";
 
 function dueInWords(task, caseRecord) {
-  const { dueAt, anchor, offsetDays } = task;
+  const { dueAt, anchor } = task;
   if (dueAt) return `Due ${dayInWords(dueDateOf(dueAt)).replace(/^\D+$/, (word) => word.toLowerCase())}`;
   if (!followsCase(task) || caseRecord[anchor]) return "No due date";
-  const offset = `${countOf(Math.abs(offsetDays), "day")} ${offsetDays < 0 ? "before" : "after"}`;
-  return `Due ${offsetDays ? offset : "on the day of"} ${anchorLabels[anchor]}`;
+  return `Due ${offsetInWords(task)}`;
 }
 
 export default memo(function TaskRow({ task, today }) {

@@ -1,18 +1,22 @@
 import { useState } from "react";
 import { builtInProcesses } from "../../../../rules/tasks/builtInProcesses";
+import { asProcess } from "../../../../rules/tasks/processKind";
 import CasePage from "../../components/cases/CasePage";
 import EmptyState from "../../components/common/EmptyState";
 import FloatingButton from "../../components/common/FloatingButton";
 import ProcessChooser from "../../components/tasks/ProcessChooser";
 import TaskList from "../../components/tasks/TaskList";
 import { useOpenCase } from "../../hooks/useOpenCase";
+import { useRead } from "../../hooks/useRead";
 import { useWorkspace } from "../../hooks/useSession";
 import { useRecords } from "../../hooks/useSynced";
+import { processesRead } from "../../sync/reads/processesRead";
 
 export default function TasksScreen({ navigation }) {
   const { readOnly } = useWorkspace();
   const { id: caseId } = useOpenCase();
   const tasks = useRecords("task", caseId);
+  const firmProcesses = useRead(processesRead).summary?.items ?? [];
   const [isChoosing, setChoosing] = useState(false);
   const fromProcess = !readOnly && { label: "Add from a process", onPress: () => setChoosing(true) };
   const addTask = () => navigation.navigate("NewTask", { caseId });
@@ -29,7 +33,12 @@ export default function TasksScreen({ navigation }) {
           action={fromProcess}
         />
       )}
-      {isChoosing && <ProcessChooser processes={builtInProcesses} onClose={() => setChoosing(false)} />}
+      {isChoosing && (
+        <ProcessChooser
+          processes={[...firmProcesses.map(asProcess), ...builtInProcesses]}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </CasePage>
   );
 }

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { asProcess } from "../../../../rules/tasks/processKind";
+import { useRoomForIcons } from "../../hooks/useRoomForIcons";
+import { dotted } from "../../utils/when";
+import ListRow from "../common/ListRow";
+import Pill from "../common/Pill";
+import RowPanel from "../common/RowPanel";
+import Section from "../common/Section";
+import { workInWords } from "./processWords";
+
+export default function FirmProcesses({ processes }) {
+  const navigation = useNavigation();
+  const hasRoom = useRoomForIcons();
+  return (
+    <Section title="Your processes">
+      <RowPanel>
+        {processes.map((process) => (
+          <ListRow
+            key={process.id}
+            icon={hasRoom && "list-outline"}
+            title={process.name}
+            subtitle={dotted(
+              process.chapter ? `Chapter ${process.chapter}` : "Any chapter",
+              workInWords(asProcess(process)),
+            )}
+            trailing={process.isDefault ? <Pill label="Default" tone="green" /> : undefined}
+            onPress={() => navigation.navigate("EditProcess", { processId: process.id })}
+          />
+        ))}
+      </RowPanel>
+    </Section>
+  );
+}

@@ -1,0 +1,8 @@
+import { lazy } from "react";
+
+const component = lazy(() => import("./EditProcessScreen"));
+
+export const processScreens = [
+  { name: "NewProcess", title: "New process", path: "account/firm/processes/new", component },
+  { name: "EditProcess", title: "Edit process", path: "account/firm/processes/:processId", component },
+];

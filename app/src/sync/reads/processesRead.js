@@ -1,0 +1,6 @@
+export const processesRead = {
+  key: "processes",
+  path: "/processes",
+  group: "processes",
+  summarise: ({ items }) => ({ items }),
+};

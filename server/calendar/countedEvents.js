@@ -18,7 +18,7 @@ const CASES_AT_ONCE = 100;
 async function addEvents({ db, actor }, events) {
   // Ids that rise keep a large import at one end of the index.
   if (events.length)
-    await db.rows(
+    await db.run(
       insertOf(
         actor,
         events.map((event) => ({ ...event, id: orderedId() })),

@@ -2,9 +2,13 @@ import { connectionFields } from "../../../../rules/integrations/providers";
 import { useFieldForm } from "../../hooks/useFieldForm";
 import FormDialog from "../common/FormDialog";
 import Field from "../forms/Field";
+import CaseDefaultFields, { neededDefaults } from "./CaseDefaultFields";
 
-export default function ConnectDialog({ label, onConnect, onDismiss }) {
-  const form = useFieldForm({ fields: connectionFields, values: { connected: true }, onSubmit: onConnect });
+const withDefaults = { ...connectionFields, ...neededDefaults };
+
+export default function ConnectDialog({ label, asksDefaults, onConnect, onDismiss }) {
+  const fields = asksDefaults ? withDefaults : connectionFields;
+  const form = useFieldForm({ fields, values: { connected: true }, onSubmit: onConnect });
   return (
     <FormDialog
       form={form}
@@ -20,8 +24,9 @@ export default function ConnectDialog({ label, onConnect, onDismiss }) {
         name="password"
         autoComplete="new-password"
         hint="It is stored encrypted, and never shown again."
-        isLast
+        isLast={!asksDefaults}
       />
+      {asksDefaults && <CaseDefaultFields form={form} />}
     </FormDialog>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { bringsCases } from "../../../../rules/integrations/caseSources";
 import { providers } from "../../../../rules/integrations/providers";
 import { inSentence } from "../../../../rules/text";
 import { colors } from "../../constants/theme";
@@ -16,6 +17,7 @@ import Row from "../common/Row";
 import TextLink from "../common/TextLink";
 import Words from "../common/Words";
 import ConnectDialog from "./ConnectDialog";
+import ConnectionSync from "./ConnectionSync";
 
 const icons = {
   credit: "card-outline",
@@ -31,8 +33,8 @@ function standingOf({ available, connected }) {
     : { label: "Not connected", tone: "amber" };
 }
 
-/** The firm's connection to one partner. `children` show while it is connected. */
-export default function ConnectionPanel({ integration, children }) {
+/** The firm's connection to one partner. */
+export default function ConnectionPanel({ integration }) {
   const { provider, available, connected } = integration;
   const { label, setting, manualWay } = providers[provider];
   const call = useFirmCall(integrationsRead);
@@ -66,7 +68,7 @@ export default function ConnectionPanel({ integration, children }) {
         <Pill {...standingOf(integration)} />
       </Row>
       {available && connected ? (
-        children
+        bringsCases(provider) && <ConnectionSync integration={integration} />
       ) : (
         <Words size="small" color={colors.muted}>
           {!available && `Whoever runs your server turns this on with the ${setting} setting. `}
@@ -91,7 +93,12 @@ export default function ConnectionPanel({ integration, children }) {
         />
       )}
       {isConnecting && (
-        <ConnectDialog label={label} onConnect={connect} onDismiss={() => setConnecting(false)} />
+        <ConnectDialog
+          label={label}
+          asksDefaults={bringsCases(provider)}
+          onConnect={connect}
+          onDismiss={() => setConnecting(false)}
+        />
       )}
     </Panel>
   );

@@ -16,6 +16,8 @@ const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** The calendar date that a person typed, month first, or null when it is none. */
 export function parseTypedDate(text) {
+  // Every save checks its stored dates again, and an import thousands of them.
+  if (/^(19|20)\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text)) return text;
   const parts = text
     .trim()
     .replace(/^(0\d|1[0-2])(\d\d)(\d{4})$/, "$1 $2 $3")

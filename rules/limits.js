@@ -4,6 +4,8 @@ export const limits = {
   jsonBytes: MEGABYTE,
   jsonDepth: 20,
   upload: { bytes: 25 * MEGABYTE, megapixels: 100, pages: 2000 },
+  csv: { bytes: 10 * MEGABYTE, rows: 20_000, columns: 500 },
+  process: { tasks: 200, documents: 100, inFirm: 100 },
   noteCharacters: 50_000,
   debtsInCase: 10_000,
   assetsInCase: 500,

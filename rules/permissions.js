@@ -15,6 +15,7 @@ const permissions = {
   manageTemplates: { ...admin, what: "manage templates and processes" },
   manageIntegrations: { ...admin, what: "manage connections" },
   manageMembers: { ...admin, what: "manage members" },
+  transferCases: { ...admin, what: "import or export cases" },
 };
 
 export const may = (user, action) => permissions[action].holds(user);

@@ -7,10 +7,13 @@ import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
+import { importFeature } from "./imports/importFeature.js";
 import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { practiceFeature } from "./practice/practiceFeature.js";
+import { processFeature } from "./processes/processFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
 
@@ -34,4 +37,7 @@ export const features = [
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   integrationFeature,
+  processFeature,
+  importFeature,
+  practiceFeature,
 ];

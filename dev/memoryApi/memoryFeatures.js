@@ -2,7 +2,17 @@ import { memoryAccounts } from "./memoryAccounts.js";
 import { memoryCalendar } from "./memoryCalendar.js";
 import { memoryCases } from "./memoryCases.js";
 import { memoryDocuments } from "./memoryDocuments.js";
+import { memoryImports } from "./memoryImports.js";
+import { memoryProcesses } from "./memoryProcesses.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
-export const memoryFeatures = [memoryAccounts, memoryCases, memoryWorkflow, memoryDocuments, memoryCalendar];
+export const memoryFeatures = [
+  memoryAccounts,
+  memoryCases,
+  memoryWorkflow,
+  memoryDocuments,
+  memoryCalendar,
+  memoryProcesses,
+  memoryImports,
+];

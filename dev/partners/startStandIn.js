@@ -1,9 +1,7 @@
 import { once } from "node:events";
 import { promisify } from "node:util";
 import express from "express";
-
-/** The login that every stand-in partner accepts. */
-export const partnerLogin = { username: "sample-firm", password: "sample-partner-login" };
+import { partnerLogin } from "./partnerLogin.js";
 
 export const hasPartnerLogin = (req) =>
   req.headers.authorization === `Basic ${btoa(`${partnerLogin.username}:${partnerLogin.password}`)}`;

@@ -1,11 +1,12 @@
 import { seedCalendar } from "./seedCalendar.js";
 import { seedCases } from "./seedCases.js";
 import { seedDocuments } from "./seedDocuments.js";
+import { seedFirmSettings } from "./seedFirmSettings.js";
 import { seedMembers } from "./seedMembers.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow, seedDocuments, seedCalendar];
+const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedFirmSettings];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -12,7 +12,7 @@ const keepAnswer = (tx, actor, { key, fingerprint, answer, caseId }) =>
     insert into idempotency_keys (firm_id, user_id, key, fingerprint, answer, case_id)
     values (${actor.firmId}, ${actor.id}, ${key}, ${fingerprint}, ${answer}, ${caseId})`);
 
-const findAnswer = (db, actor, key) =>
+export const findAnswer = (db, actor, key) =>
   db.row(sql`select fingerprint, answer from idempotency_keys where user_id = ${actor.id} and key = ${key}`);
 
 export const forgetAnswersTo = (tx, userId) =>

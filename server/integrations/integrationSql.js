@@ -2,7 +2,8 @@ import sql from "sql-template-tag";
 
 export const listIntegrations = (db, firmId) =>
   db.rows(sql`
-    select provider, credentials is not null as connected, last_sync_at as "lastSyncAt", last_error as "lastError"
+    select provider, credentials is not null as connected, last_sync_at as "lastSyncAt", last_error as "lastError",
+      sync_asked_at is not null as syncing, default_chapter as "defaultChapter", default_district as "defaultDistrict"
     from integrations where firm_id = ${firmId}`);
 
 export const findCredentials = async (db, firmId, provider) =>

@@ -12,6 +12,7 @@ import DocumentScreen from "../screens/documents/DocumentScreen";
 import EditDocumentScreen from "../screens/documents/EditDocumentScreen";
 import { firmSettings } from "../screens/firm/firmSettings";
 import FirmSettingsScreen from "../screens/firm/FirmSettingsScreen";
+import { processScreens } from "../screens/firm/processScreens";
 import UnsentChangesScreen from "../screens/sync/UnsentChangesScreen";
 import EditTaskScreen from "../screens/tasks/EditTaskScreen";
 import NewTaskScreen from "../screens/tasks/NewTaskScreen";
@@ -69,4 +70,5 @@ export const stackScreens = [
   },
   { name: "FirmSettings", title: "Firm settings", path: "account/firm", component: FirmSettingsScreen },
   ...firmSettings.map((setting) => ({ ...setting, path: `account/firm/${setting.path}` })),
+  ...processScreens,
 ];

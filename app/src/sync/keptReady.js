@@ -2,10 +2,11 @@ import { casesDueSoon, forgetOldEvents, refreshAgenda } from "./keptAgenda.js";
 import { casePageRead, dashboardRead, recentCasesRead, trusteesRead } from "./reads/caseReads.js";
 import { creditorsRead } from "./reads/creditorsRead.js";
 import { agendaSpan } from "./reads/eventReads.js";
+import { processesRead } from "./reads/processesRead.js";
 
 /** What the device fetches without being asked, most wanted first. A row may use the agenda and the rows above it. */
 const keptReady = [
-  () => [recentCasesRead, casePageRead({}), trusteesRead, creditorsRead],
+  () => [recentCasesRead, casePageRead({}), trusteesRead, creditorsRead, processesRead],
   (workspace) => workspace.recentCases.ids().map(dashboardRead),
   (workspace) => casesDueSoon(workspace).map(dashboardRead),
 ];

@@ -11,11 +11,27 @@ export const firmSettings = [
     component: lazy(() => import("./MembersScreen")),
   },
   {
+    name: "Processes",
+    title: "Processes",
+    subtitle: "Your checklists of tasks and required documents",
+    icon: "list-outline",
+    path: "processes",
+    component: lazy(() => import("./ProcessesScreen")),
+  },
+  {
     name: "Connections",
     title: "Connections",
     subtitle: "Credit reports, court filing and your other tools",
     icon: "link-outline",
     path: "connections",
     component: lazy(() => import("./ConnectionsScreen")),
+  },
+  {
+    name: "ImportCases",
+    title: "Import and export",
+    subtitle: "Bring cases in from a CSV file, or take the list out",
+    icon: "swap-vertical-outline",
+    path: "import",
+    component: lazy(() => import("./ImportCasesScreen")),
   },
 ];

@@ -1,7 +1,10 @@
 import preset from "jest-expo/jest-preset.js";
 
 // These are published as ES modules or JSX, so Jest must compile them too.
-const ALSO_COMPILED = "p-limit|yocto-queue|@noble|uuid";
+const ALSO_COMPILED = "p-limit|yocto-queue|@noble|uuid|csv-parse";
+
+const SCRIPTS = "\\.[jt]sx?$";
+const [compiler, options] = preset.transform[SCRIPTS];
 
 const SCRIPTS = "\\.[jt]sx?$";
 const [compiler, options] = preset.transform[SCRIPTS];

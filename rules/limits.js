@@ -5,6 +5,8 @@ export const limits = {
   jsonDepth: 20,
   upload: { bytes: 25 * MEGABYTE, megapixels: 100, pages: 2000 },
   blankFormBytes: 10 * MEGABYTE,
+  csv: { bytes: 10 * MEGABYTE, rows: 20_000, columns: 500 },
+  process: { tasks: 200, documents: 100, inFirm: 100 },
   noteCharacters: 50_000,
   debtsInCase: 10_000,
   assetsInCase: 500,

@@ -9,10 +9,13 @@ import { formFeature } from "./forms/formFeature.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
 import { intakeFeature } from "./intake/intakeFeature.js";
+import { importFeature } from "./imports/importFeature.js";
 import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { practiceFeature } from "./practice/practiceFeature.js";
+import { processFeature } from "./processes/processFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
 
@@ -38,4 +41,7 @@ export const features = [
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   formFeature,
   integrationFeature,
+  processFeature,
+  importFeature,
+  practiceFeature,
 ];

@@ -4,6 +4,8 @@ import { memoryCases } from "./memoryCases.js";
 import { memoryDocuments } from "./memoryDocuments.js";
 import { memoryIntake } from "./memoryIntake.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
+import { memoryImports } from "./memoryImports.js";
+import { memoryProcesses } from "./memoryProcesses.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
@@ -15,4 +17,6 @@ export const memoryFeatures = [
   memoryCalendar,
   memoryIntake,
   memoryOfficialForms,
+  memoryProcesses,
+  memoryImports,
 ];

@@ -3,11 +3,13 @@ import { seedCases } from "./seedCases.js";
 import { seedDocuments } from "./seedDocuments.js";
 import { seedForms } from "./seedForms.js";
 import { seedIntakes } from "./seedIntakes.js";
+import { seedFirmSettings } from "./seedFirmSettings.js";
 import { seedMembers } from "./seedMembers.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
+
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedIntakes];
+const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedIntakes, seedFirmSettings];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -12,10 +12,12 @@ export default function NextLink({ workflow }) {
   const navigation = useNavigation();
   const next = nextThingToDo(workflow);
   if (!next) return null;
-  const open = () =>
-    !next.step && workflow.caseRecord.missingDocuments > 0
-      ? navigation.navigate("Documents")
-      : navigation.navigate("Workflow", { step: next.step?.name ?? "debtor" });
+  const { id: caseId, missingDocuments } = workflow.caseRecord;
+  function open() {
+    if (next.step) navigation.navigate("Workflow", { step: next.step.name });
+    else if (missingDocuments > 0) navigation.navigate("Documents");
+    else navigation.navigate("Packet", { caseId });
+  }
   return (
     <Tappable onPress={open} style={styles.link}>
       <Words weight="semibold" color={colors.brand} style={[layout.fill, styles.label]}>

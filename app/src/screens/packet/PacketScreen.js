@@ -1,0 +1,56 @@
+import { useMemo } from "react";
+import { checkRequirements } from "../../../../rules/packets/requirements";
+import Columns from "../../components/common/Columns";
+import Page from "../../components/common/Page";
+import TopBar from "../../components/common/TopBar";
+import PacketChoices from "../../components/packet/PacketChoices";
+import PacketPanel from "../../components/packet/PacketPanel";
+import PacketParts from "../../components/packet/PacketParts";
+import RequirementsPanel from "../../components/packet/RequirementsPanel";
+import SeparateFiles from "../../components/packet/SeparateFiles";
+import ToComplete from "../../components/packet/ToComplete";
+import ConnectionNote from "../../components/sync/ConnectionNote";
+import NotLoaded from "../../components/sync/NotLoaded";
+import { useCaseDashboard } from "../../hooks/useOpenCase";
+import { usePacket, usePacketChoices } from "../../hooks/usePacket";
+
+export default function PacketScreen() {
+  const dashboard = useCaseDashboard();
+  const latest = usePacket();
+  const choices = usePacketChoices(latest.packet);
+  const { facts, packet } = latest;
+  const requirements = useMemo(() => checkRequirements(choices.template, facts), [choices.template, facts]);
+  const bar = <TopBar title="Packet & filing" exit="back" />;
+  if (!dashboard.isWhole) {
+    return (
+      <Page bar={bar}>
+        <NotLoaded state={dashboard} what="this case's packet" />
+      </Page>
+    );
+  }
+  return (
+    <Page bar={bar}>
+      <ConnectionNote what="Making or filing a packet" />
+      <Columns
+        first={
+          <>
+            <PacketChoices choices={choices} />
+            <RequirementsPanel requirements={requirements} />
+            <PacketPanel
+              latest={latest}
+              choices={choices}
+              willBeDraft={requirements.some(({ problem }) => problem)}
+            />
+            {packet && <ToComplete lines={packet.toComplete} />}
+          </>
+        }
+        second={
+          <>
+            <PacketParts facts={facts} choices={choices} />
+            <SeparateFiles facts={facts} choices={choices} />
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -3,20 +3,23 @@ import { checkFileUnused, checkFirmFile, fileSummary, nameOfNewFile } from "../.
 import { checkTemplate } from "../../rules/packets/packetTemplates.js";
 import { notFound } from "../../rules/problems.js";
 import { checkVersion } from "../../rules/records/versions.js";
+import { memoryOfficialForms } from "./memoryOfficialForms.js";
 import { newId, nextInstant } from "./memoryRecords.js";
 
 const [TEMPLATES, FILES] = ["template", "PDF"];
 
-export function memoryLibrary({ state, records, actor }) {
-  const attorneys = [...state.users.values()].filter(
-    (user) => user.firmId === actor.firmId && user.isAttorney,
-  );
+export function memoryLibrary(request) {
+  const { records } = request;
+  const read = (wanted) =>
+    memoryOfficialForms.routes
+      .find(({ method, path }) => method === "get" && path === wanted)
+      .handle(request);
   return {
     items: [...records.list(TEMPLATES), ...builtInTemplates],
     next: null,
     files: records.list(FILES).map(fileSummary),
-    blanks: records.list("firmForms"),
-    attorneys: attorneys.map(({ id, displayName }) => ({ id, name: displayName })),
+    blanks: read("/firm/forms").items,
+    attorneys: read("/firm/profile").attorneys,
   };
 }
 

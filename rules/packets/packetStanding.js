@@ -35,6 +35,12 @@ function basisOf(template, facts) {
   };
 }
 
+const filledForms = (plan) =>
+  String(plan.filter(({ source }) => source === "filled").map(({ id, blank }) => `${id} ${blank.edition}`));
+
+/** Whether a plan would fill other forms or editions than a packet did. */
+export const hasOtherForms = (plan, packet) => filledForms(plan) !== packet.basis.forms;
+
 const unmetIn = (template, facts) => checkRequirements(template, facts).filter(({ problem }) => problem);
 
 /** What is remembered of a packet made now from a plan (see planPacket), and the `name` of its document. */
@@ -49,7 +55,7 @@ export function describePacket(template, facts, plan, attorney) {
     attorneyId: attorney?.id ?? null,
     isDraft,
     hasPetition: holdsPetition(plan),
-    basis: basisOf(template, facts),
+    basis: { ...basisOf(template, facts), forms: filledForms(plan) },
   };
 }
 

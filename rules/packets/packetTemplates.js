@@ -79,8 +79,10 @@ export function checkTemplate(input, files) {
 /** "R. Castellano" is "Castellano" and "Castellano, Rosa", but not "M. Castellano". */
 function isSameTrustee(one, other) {
   const [fewer, more] = [searchWords(one), searchWords(other ?? "")].sort((a, b) => a.length - b.length);
-  const isAmong = (word) => more.some((each) => each === word || each[0] === word || word[0] === each);
-  return fewer.every(isAmong) && fewer.some((word) => word.length > 1 && more.includes(word));
+  const shared = fewer.filter((word) => more.includes(word));
+  const rest = (words) => words.filter((word) => !shared.includes(word));
+  const hasInitial = (word) => rest(more).some((each) => each[0] === word || word[0] === each);
+  return shared.some((word) => word.length > 1) && rest(fewer).every(hasInitial);
 }
 
 const WEIGHTS = { trustee: 8, district: 4, chapter: 2, debtorKind: 0 };

@@ -3,7 +3,7 @@ import { askedValues } from "../fields/answers.js";
 import { stepNamed } from "../workflow/steps.js";
 
 // An SSN, a card number in groups, or any run of digits that is too long for a P.O. box.
-const WHOLE_NUMBER = /\b(\d{3}[- ]\d\d[- ]\d{4}|(\d{4}[- ]){3}\d{4}|\d{4}[- ]\d{6}[- ]\d{5}|\d{8,})\b/g;
+const WHOLE_NUMBER = /\b(\d{3}[- ]\d\d[- ]\d{4}|(\d{4}[- ]){3}\d{4}|\d{4}[- ]\d{6}[- ]\d{5})\b|\d{8,}/g;
 
 /** Rule 9037(a), for a number that someone typed among other words. */
 export const withLastFourOnly = (text) => text.replace(WHOLE_NUMBER, (number) => `xxxx${number.slice(-4)}`);

@@ -1,5 +1,4 @@
 import path from "node:path";
-import { wasFiled } from "../../rules/cases/caseStatus.js";
 import { formatDate } from "../../rules/dates.js";
 import { nameToSaveAs, PDF } from "../../rules/files/fileTypes.js";
 import { planPacket } from "../../rules/packets/packetParts.js";
@@ -55,13 +54,13 @@ async function prepare(request) {
   return { packet: { ...packet, toComplete }, file };
 }
 
-/** A packet that may have been signed or sent stays among the documents. Any other gives way to the new one. */
+/** A packet that may have been signed or filed stays among the documents. Any other gives way to the new one. */
 async function retireLastPacket(request, caseRecord) {
   const { db, actor } = request;
   const last = await findPacket(db, actor, caseRecord.id);
   if (!last) return;
   const before = await documentStore.find(db, actor, last.documentId);
-  if (wasFiled(caseRecord) || (last.hasPetition && (caseRecord.status === "ready" || !last.isDraft))) {
+  if (last.hasPetition && !last.isDraft) {
     const name = `Earlier packet of ${formatDate(todayAtCourt(caseRecord, before.uploadedAt))}`;
     await documentStore.update(db, actor, { ...before, name });
   } else {

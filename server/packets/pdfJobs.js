@@ -4,6 +4,7 @@ import { todayAtCourt } from "../../rules/packets/requirements.js";
 import { invalid, tooLarge } from "../../rules/problems.js";
 import { formatCount } from "../../rules/text.js";
 import { previewOf } from "../documents/documentFiles.js";
+import { refuseIfTooHard } from "../files/inspectUpload.js";
 import { API_HEADERS } from "../http/replies.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 
@@ -12,15 +13,9 @@ const inWorker = createWorkerPool(new URL("./packetWorker.js", import.meta.url),
   heapMegabytes: 1024,
 });
 
-const TOO_MUCH =
-  "This PDF took too long to make. Try again, or replace its largest files with smaller scans.";
-
 /** Runs one of packetWorker's jobs. It can take seconds, so never call it inside a transaction. */
 export async function runPdfJob(job, input) {
-  const { fault, ...result } = await inWorker({ job, ...input }).catch((error) => {
-    if (error.name === "AbortError" || error.code === "ERR_WORKER_OUT_OF_MEMORY") return { fault: TOO_MUCH };
-    throw error;
-  });
+  const { fault, ...result } = await inWorker({ job, ...input }).catch(refuseIfTooHard);
   if (fault) throw invalid({ file: fault }, "pdf_not_made");
   return result;
 }

@@ -1,7 +1,9 @@
 import { useMemo, useState } from "react";
 import { builtInTemplates } from "../../../rules/packets/builtInTemplates";
+import { planPacket } from "../../../rules/packets/packetParts";
 import { packetStanding, signingAttorney } from "../../../rules/packets/packetStanding";
 import { inOrderOfFit, misfitsOf } from "../../../rules/packets/packetTemplates";
+import { checkRequirements } from "../../../rules/packets/requirements";
 import { packetLibraryRead } from "../sync/reads/packetReads";
 import { useChecklist } from "./useChecklist";
 import { useNow } from "./useNow";
@@ -26,8 +28,11 @@ export function usePacket() {
   }, [workflow, items, now, packet]);
 }
 
-/** The template and attorney for the next packet: those of the last `packet` while they fit, or else the best match. */
-export function usePacketChoices(packet) {
+/**
+ * The next packet: its `template` and `attorney`, which are the last packet's while they fit, its `requirements` and,
+ * once the firm's library is on the device, its `plan`.
+ */
+export function usePacketChoices({ packet, facts }) {
   const caseRecord = useOpenCase();
   const { id: userId } = useUser();
   const libraryState = useRead(packetLibraryRead);
@@ -36,11 +41,15 @@ export function usePacketChoices(packet) {
   const templates = useMemo(() => inOrderOfFit(items, caseRecord), [items, caseRecord]);
   const last = templates.find(({ id }) => id === packet?.template.id);
   const usual = last && !misfitsOf(last, caseRecord).length ? last : templates[0];
+  const template = templates.find(({ id }) => id === picked.templateId) ?? usual;
+  const requirements = useMemo(() => checkRequirements(template, facts), [template, facts]);
   return {
     libraryState,
     templates,
     attorneys,
-    template: templates.find(({ id }) => id === picked.templateId) ?? usual,
+    template,
+    requirements,
+    plan: libraryState.summary && planPacket(template, facts, libraryState.summary),
     attorney: signingAttorney(attorneys, { lastId: picked.attorneyId ?? packet?.attorneyId, userId }),
     pick: (choice) => setPicked({ ...picked, ...choice }),
   };

@@ -116,5 +116,5 @@ export async function assemble({ title, parts, facts, front, footer, isDraft }) 
   pdf.setProducer("Quittance");
   pdf.setLanguage("en-US");
   const bytes = await pdf.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
-  return { bytes, pageCount: pdf.getPageCount(), toComplete: gaps.flat() };
+  return { bytes, pageCount: pdf.getPageCount(), toComplete: [...new Set(gaps.flat())] };
 }

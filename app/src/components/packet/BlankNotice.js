@@ -9,7 +9,7 @@ import TextLink from "../common/TextLink";
 /** Says what follows from an official form that the firm lacks, and leads an admin to where it is added. */
 export default function BlankNotice({ text, onLeave }) {
   const navigation = useNavigation();
-  if (!may(useUser(), "manageTemplates"))
+  if (!may(useUser(), "manageFirm"))
     return <Notice text={`${text} A firm admin can add forms in Firm settings.`} />;
   function open() {
     onLeave?.();

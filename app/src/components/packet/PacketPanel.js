@@ -20,15 +20,17 @@ import Row from "../common/Row";
 
 const [{ handOn, label: shareLabel, icon: shareIcon }] = waysToShare;
 
-function noticeAbout({ packet, isCurrent }, template) {
+function noticeAbout({ packet, isCurrent }, { template, plan }) {
   if (!isCurrent)
     return {
       tone: "amber",
       title: "Out of date",
       text: "The case has changed since this packet was generated.",
     };
+  if (!plan) return undefined;
   if (packet.template.id !== template.id) return { text: `It was generated from “${packet.template.name}”.` };
   if (packet.template.version !== template.version) return { text: "Its template has been changed since." };
+  if (hasOtherForms(plan, packet)) return { text: "Your firm's official forms have changed since." };
   if (packet.isDraft) return { text: "Its pages are marked as a draft until every requirement is met." };
   return !packet.hasPetition && { text: "For review only: it holds no official petition." };
 }
@@ -58,8 +60,10 @@ function LatestPacket({ document }) {
   );
 }
 
-/** The `latest` packet (usePacket), and the button that makes the next, which `willBeDraft` or not. */
-export default function PacketPanel({ latest, choices: { template, attorney, libraryState }, willBeDraft }) {
+/** The `latest` packet (usePacket), and the button that makes the next (usePacketChoices). */
+export default function PacketPanel({ latest, choices }) {
+  const { template, attorney, requirements, plan } = choices;
+  const willBeDraft = requirements.some(({ problem }) => problem);
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const { id: caseId } = useOpenCase();
@@ -71,8 +75,8 @@ export default function PacketPanel({ latest, choices: { template, attorney, lib
     });
     showToast(isDraft ? "Draft generated" : "Packet generated");
   }, "The packet was not generated");
-  const disabled = !useIsOnline() || workspace.readOnly || !libraryState.summary;
-  const notice = document && noticeAbout(latest, template);
+  const disabled = !useIsOnline() || workspace.readOnly || !plan;
+  const notice = document && noticeAbout(latest, choices);
 
   return (
     <Panel>

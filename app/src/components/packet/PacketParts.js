@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { isAbsent, isForReview, planPacket } from "../../../../rules/packets/packetParts";
+import { isAbsent, isForReview } from "../../../../rules/packets/packetParts";
+import { useFolded } from "../../hooks/useFolded";
 import { dotted } from "../../utils/when";
 import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
@@ -19,10 +20,10 @@ const sourceLooks = {
 };
 
 /** The parts that the chosen template gives this case, with those that are missing first. */
-export default function PacketParts({ facts, choices: { template, libraryState } }) {
+export default function PacketParts({ choices: { plan, libraryState } }) {
   const [openKey, setOpenKey] = useState();
-  if (!libraryState.summary) return <NotLoaded state={libraryState} what="your firm's templates" cards={2} />;
-  const plan = planPacket(template, facts, libraryState.summary);
+  const present = useFolded(plan?.filter((part) => !isAbsent(part)) ?? [], 4);
+  if (!plan) return <NotLoaded state={libraryState} what="your firm's templates" cards={2} />;
   const opened = plan.find(({ key }) => key === openKey);
 
   function rowOf(part) {
@@ -39,9 +40,9 @@ export default function PacketParts({ facts, choices: { template, libraryState }
     );
   }
 
-  const sectionOf = (title, parts) =>
+  const sectionOf = (title, parts, action) =>
     parts.length > 0 && (
-      <Section title={title}>
+      <Section title={title} action={action}>
         <RowPanel>{parts.map(rowOf)}</RowPanel>
       </Section>
     );
@@ -52,10 +53,7 @@ export default function PacketParts({ facts, choices: { template, libraryState }
         <BlankNotice text="Without the court's blank forms, the petition and schedules are typeset for review only." />
       )}
       {sectionOf("Still to add", plan.filter(isAbsent))}
-      {sectionOf(
-        "In the packet",
-        plan.filter((part) => !isAbsent(part)),
-      )}
+      {sectionOf("In the packet", present.shown, present.action)}
       {opened && <PartDialog part={opened} onDismiss={() => setOpenKey(undefined)} />}
     </>
   );

@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { colors, tones } from "../../constants/theme";
+import { useFolded } from "../../hooks/useFolded";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
 import Panel from "../common/Panel";
@@ -8,23 +8,17 @@ import Row from "../common/Row";
 import Section from "../common/Section";
 import Words from "../common/Words";
 
-const AT_FIRST = 4;
-
 /** What the packet left blank. */
 export default function ToComplete({ lines }) {
-  const [showsAll, setShowsAll] = useState(false);
+  const { shown, action } = useFolded(lines, 4);
   if (!lines.length) return null;
-  const toggle = {
-    label: showsAll ? "Show fewer" : `See all ${lines.length}`,
-    onPress: () => setShowsAll(!showsAll),
-  };
   return (
-    <Section title="To complete" action={lines.length > AT_FIRST && toggle}>
+    <Section title="To complete" action={action}>
       <Panel>
         <Words size="small" color={colors.muted}>
           Nothing is answered by default. Answer these in the workflow, or by hand before anyone signs.
         </Words>
-        {[...new Set(showsAll ? lines : lines.slice(0, AT_FIRST))].map((line) => (
+        {shown.map((line) => (
           <Row key={line} gap={10} style={styles.line}>
             <Icon name="create-outline" size={18} color={tones.amber.text} />
             <Words size="small" style={layout.fill}>

@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-import { checkRequirements } from "../../../../rules/packets/requirements";
 import Columns from "../../components/common/Columns";
 import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
@@ -17,9 +15,8 @@ import { usePacket, usePacketChoices } from "../../hooks/usePacket";
 export default function PacketScreen() {
   const dashboard = useCaseDashboard();
   const latest = usePacket();
-  const choices = usePacketChoices(latest.packet);
+  const choices = usePacketChoices(latest);
   const { facts, packet } = latest;
-  const requirements = useMemo(() => checkRequirements(choices.template, facts), [choices.template, facts]);
   const bar = <TopBar title="Packet & filing" exit="back" />;
   if (!dashboard.isWhole) {
     return (
@@ -35,18 +32,14 @@ export default function PacketScreen() {
         first={
           <>
             <PacketChoices choices={choices} />
-            <RequirementsPanel requirements={requirements} />
-            <PacketPanel
-              latest={latest}
-              choices={choices}
-              willBeDraft={requirements.some(({ problem }) => problem)}
-            />
+            <RequirementsPanel requirements={choices.requirements} />
+            <PacketPanel latest={latest} choices={choices} />
             {packet && <ToComplete lines={packet.toComplete} />}
           </>
         }
         second={
           <>
-            <PacketParts facts={facts} choices={choices} />
+            <PacketParts choices={choices} />
             <SeparateFiles facts={facts} choices={choices} />
           </>
         }

@@ -2,17 +2,17 @@ import { wasFiled } from "../cases/caseStatus.js";
 import { formatTypedDate } from "../dates.js";
 import { districtById } from "../districts.js";
 import { lastFourOf } from "../fields/ssnMasks.js";
+import { addressLine, joined } from "../forms/printedText.js";
 import { formatTypedMoney } from "../money.js";
 import { searchWords } from "../search.js";
 import { fullName } from "../workflow/names.js";
 import { assetTotals, debtTotals, monthlyBudget } from "../workflow/totals.js";
 import { matrixEntries } from "./creditorMatrix.js";
 
-const joined = (parts, between) => parts.filter(Boolean).join(between);
-const streetOf = ({ street, street2 }) => joined([street, street2], ", ");
-const townOf = ({ city, state, zip }) => joined([city, joined([state, zip], " ")], ", ");
+const streetOf = ({ street, street2 }) => addressLine({ street, street2 });
+const townOf = ({ city, state, zip }) => addressLine({ city, state, zip });
 
-export const addressInLine = (address) => joined([streetOf(address), townOf(address), address.country], ", ");
+export const addressInLine = (address) => joined([addressLine(address), address.country]);
 
 const nameOf = (person, inCase) => (person.firstName && person.lastName ? fullName(person) : inCase);
 const debtorName = ({ debtor, caseRecord }) => nameOf(debtor, caseRecord.debtorName);

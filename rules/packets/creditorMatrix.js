@@ -46,7 +46,8 @@ function matrixEntry({ name, address }, rules) {
   const streets = ATTENTION.test(street2 ?? "") ? [street2, street] : [street, street2];
   const town = [city && state ? `${city},` : city, state, zip].filter(Boolean).join(" ");
   const below = [...streets, town, country].flatMap((line) => wrapped(plain(line), rules.width));
-  const nameLines = plain(name).length <= rules.nameWidth ? [plain(name)] : wrapped(plain(name), rules.width);
+  const plainName = plain(name) || "?";
+  const nameLines = plainName.length <= rules.nameWidth ? [plainName] : wrapped(plainName, rules.width);
   const lines = [...nameLines.slice(0, Math.max(rules.lines - below.length, 1)), ...below];
   const isComplete = Boolean(street && city && (country || (state && zip)));
   return {

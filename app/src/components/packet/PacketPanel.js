@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { hasOtherForms } from "../../../../rules/packets/packetStanding";
 import { countOf } from "../../../../rules/text";
 import { colors } from "../../constants/theme";
 import { useBusyAction } from "../../hooks/useBusyAction";

@@ -81,7 +81,7 @@ function markAsDraft(setter, pages) {
   const mark = setter.measure([["warning", "Draft · not for filing"]], DRAFT_MARK_WIDTH);
   for (const page of pages) {
     upright(page, page.getCropBox(), ({ y, height }) => {
-      const label = { page, x: -DRAFT_MARK_WIDTH / 2, top: y + height - 16 };
+      const label = { page, x: -DRAFT_MARK_WIDTH / 2, top: y + height - 12 };
       setter.band(mark.height, inks.paper, { ...label, width: DRAFT_MARK_WIDTH });
       setter.draw(mark, { ...label, align: "center" });
     });

@@ -27,7 +27,7 @@ function caseFacts({ chapter, chapter11Kind, caseNumber, trustee }, firm, today)
 /** Sets a cover that lists `contents` (`{ title, remark }`). Returns `number(pages)`, for when their pages are known. */
 export function cover(setter, { kind, notice, contents }, { workflow: { caseRecord }, firm, today }) {
   setter.newPage();
-  setter.band(14, inks.deep, { x: 0, width: WIDTH + 2 * LEFT, top: setter.page.getHeight() });
+  setter.band(8, inks.deep, { x: 0, width: WIDTH + 2 * LEFT, top: setter.page.getHeight() });
   setter.write(fact("United States Bankruptcy Court", districtById(caseRecord.district).name), 26);
   setter.write([["display", caseTitle(caseRecord)]], 2);
   setter.write([["lead", kind]], 20);

@@ -36,9 +36,9 @@ export default function PartDialog({ part, onDismiss }) {
   const disabled = !useIsOnline() || workspace.readOnly;
   const [uploaded] = part.uploads;
   const upload = useBusyAction(async (picked) => {
-    await uploadPart(workspace, caseId, part, picked);
+    // An iPhone shows one dialog at a time, and a failure has its own.
+    await uploadPart(workspace, caseId, part, picked).finally(onDismiss);
     showToast(`${part.label ?? "Document"} uploaded`);
-    onDismiss();
   }, "This file was not added");
   const pick = () =>
     chooseFiles({ multiple: false }).then(([picked]) => picked && upload.onPress(picked), showFailure);

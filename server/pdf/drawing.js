@@ -1,4 +1,12 @@
-import { beginText, endText, grayscale, moveText, PDFName, setFontAndSize, showText } from "@cantoo/pdf-lib";
+import {
+  beginText,
+  endText,
+  grayscale,
+  moveText,
+  PDFHexString,
+  setFontAndSize,
+  showText,
+} from "@cantoo/pdf-lib";
 import { cleanLine } from "../../rules/text.js";
 
 const SIZES = [9, 8.5, 8, 7.5, 7, 6.5, 6];
@@ -7,29 +15,45 @@ const NUMBERING = { pattern: /^[\d.]{1,7}$/, sizes: [...SIZES, 5, 4] };
 const LEADING = 1.12;
 const PADDING = 1.5;
 
-const letterWidths = new WeakMap();
+// Accents that stand alone, and Hebrew's direction, need the font's own layout. Other text is set letter by letter,
+// which is many times quicker.
+const NEEDS_LAYOUT = /[\p{M}\p{Script=Hebrew}]/u;
 
-/** Adds up remembered letter widths, which is far quicker than laying the text out. */
-export function widthOf(font, text, size) {
-  if (!letterWidths.has(font)) letterWidths.set(font, new Map());
-  const widths = letterWidths.get(font);
-  let width = 0;
-  for (const letter of text) {
-    if (!widths.has(letter)) widths.set(letter, font.widthOfTextAtSize(letter, 1));
-    width += widths.get(letter);
-  }
-  return width * size;
+/** Works out `make(owner, key)` once, and keeps it for as long as the owner lives. */
+function keptPerOwner(make) {
+  const byOwner = new WeakMap();
+  return (owner, key) => {
+    if (!byOwner.has(owner)) byOwner.set(owner, new Map());
+    const kept = byOwner.get(owner);
+    if (!kept.has(key)) kept.set(key, make(owner, key));
+    return kept.get(key);
+  };
 }
+
+const letterIn = keptPerOwner((font, letter) => ({
+  width: font.widthOfTextAtSize(letter, 1),
+  code: font.encodeText(letter).asString(),
+}));
+
+const fontKeyOn = keptPerOwner((page, font) => page.node.newFontDictionary("Font", font.ref));
+
+export const widthOf = (font, text, size) =>
+  size * [...text].reduce((width, letter) => width + letterIn(font, letter).width, 0);
+
+const encoded = (font, text) =>
+  NEEDS_LAYOUT.test(text)
+    ? font.encodeText(text)
+    : PDFHexString.of([...text].map((letter) => letterIn(font, letter).code).join(""));
+
+const rounded = (points) => Math.round(points * 100) / 100;
 
 /** One line in black, from its baseline's left end. */
 export function drawLine(page, font, text, { x, y, size }) {
-  const key = PDFName.of(`Quittance${font.ref.objectNumber}`);
-  page.node.setFontDictionary(key, font.ref);
   page.pushOperators(
     beginText(),
-    setFontAndSize(key, size),
-    moveText(x, y),
-    showText(font.encodeText(text)),
+    setFontAndSize(fontKeyOn(page, font), size),
+    moveText(rounded(x), rounded(y)),
+    showText(encoded(font, text)),
     endText(),
   );
 }

@@ -11,6 +11,7 @@ import { createWorkerPool } from "../workers/workerPool.js";
 const inWorker = createWorkerPool(new URL("./packetWorker.js", import.meta.url), {
   threads: 2,
   heapMegabytes: 1024,
+  youngMegabytes: 96,
 });
 
 /** Runs one of packetWorker's jobs. It can take seconds, so never call it inside a transaction. */

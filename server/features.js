@@ -12,6 +12,7 @@ import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { packetFeature } from "./packets/packetFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
 
@@ -32,6 +33,7 @@ export const features = [
   documentFeature,
   calendarFeature,
   taskFeature,
+  packetFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   formFeature,

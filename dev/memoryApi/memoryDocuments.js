@@ -19,7 +19,7 @@ function list({ records, params, query }) {
 }
 
 /** Files are told by their first bytes, but not opened or converted. */
-function add({ records, params, body: { file, ...fields } }) {
+export function addDocument({ records, params, body: { file, ...fields } }) {
   const { id: caseId } = records.find("case", params.id);
   if (!file) return records.create("document", { ...fields, caseId }, BLANK);
   const mediaType = checkMediaType(file.bytes);
@@ -79,7 +79,7 @@ function settle({ records }, caseId) {
 export const memoryDocuments = {
   routes: [
     { method: "get", path: ALL, handle: list },
-    { method: "post", path: ALL, status: 201, handle: add },
+    { method: "post", path: ALL, status: 201, handle: addDocument },
     {
       method: "get",
       path: ONE,

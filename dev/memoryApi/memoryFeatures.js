@@ -3,6 +3,7 @@ import { memoryCalendar } from "./memoryCalendar.js";
 import { memoryCases } from "./memoryCases.js";
 import { memoryDocuments } from "./memoryDocuments.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
+import { memoryPackets } from "./memoryPackets.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
@@ -13,4 +14,5 @@ export const memoryFeatures = [
   memoryDocuments,
   memoryCalendar,
   memoryOfficialForms,
+  memoryPackets,
 ];

@@ -3,10 +3,11 @@ import { seedCases } from "./seedCases.js";
 import { seedDocuments } from "./seedDocuments.js";
 import { seedForms } from "./seedForms.js";
 import { seedMembers } from "./seedMembers.js";
+import { seedPackets } from "./seedPackets.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow, seedDocuments, seedCalendar];
+const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedPackets];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -20,7 +20,7 @@ const forEachDebtor = (key, name, type, hint) => [
 ];
 
 // Papers that exist only after filing are left out: a required one would keep the case from ever being ready.
-const defaultDocuments = [
+export const defaultDocuments = [
   // Rule 4002(b)(1)
   ...forEachDebtor("photo_id", "Photo ID", "id", "license or passport"),
   ...forEachDebtor("ssn_proof", "Proof of SSN", "id", "card or W-2"),

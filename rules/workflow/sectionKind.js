@@ -80,6 +80,7 @@ export const sectionKind = defineRecordKind({
   deeds: {
     [showSsnActions.debtor]: "The debtor's full SSN was shown",
     [showSsnActions.spouse]: "The joint debtor's full SSN was shown",
+    makeSsnStatement: "Form 121 was made, with the full SSN",
   },
   valuesOf,
   check,

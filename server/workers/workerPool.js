@@ -5,7 +5,10 @@ const IDLE_MILLISECONDS = 5000;
  * `run(input)`. Threads start on demand and end when idle; work past `seconds` or `heapMegabytes` is ended and rejects.
  * Input and result are copied between threads, and a thrown error loses its class: return refusals as values.
  */
-export function createWorkerPool(moduleUrl, { threads = 1, seconds = 50, heapMegabytes = 512 } = {}) {
+export function createWorkerPool(
+  moduleUrl,
+  { threads = 1, seconds = 50, heapMegabytes = 512, youngMegabytes = 4 } = {},
+) {
   let pool;
   return async (input) => {
     const { Piscina } = await import("piscina");
@@ -14,7 +17,7 @@ export function createWorkerPool(moduleUrl, { threads = 1, seconds = 50, heapMeg
       minThreads: 0,
       maxThreads: threads,
       idleTimeout: IDLE_MILLISECONDS,
-      resourceLimits: { maxOldGenerationSizeMb: heapMegabytes, maxYoungGenerationSizeMb: 4 },
+      resourceLimits: { maxOldGenerationSizeMb: heapMegabytes, maxYoungGenerationSizeMb: youngMegabytes },
     });
     return pool.run(input, { signal: AbortSignal.timeout(seconds * 1000) });
   };

@@ -17,6 +17,7 @@ import EditTaskScreen from "../screens/tasks/EditTaskScreen";
 import NewTaskScreen from "../screens/tasks/NewTaskScreen";
 import CaseNavigator from "./CaseNavigator";
 import { caseTabs } from "./caseTabs";
+import { packetScreens } from "./packetScreens";
 
 /**
  * The screens that open over the main tabs. One under /cases/:caseId is drawn inside a CaseGate. A path's first
@@ -57,6 +58,7 @@ export const stackScreens = [
     path: "cases/:caseId/events/:recordId",
     component: EditEventScreen,
   },
+  ...packetScreens,
   { name: "NewEvent", title: "New event", path: "calendar/new", component: NewEventScreen },
   { name: "EditEvent", title: "Edit event", path: "calendar/:recordId", component: EditEventScreen },
   { name: "UnsentChanges", title: "Unsent changes", path: "account/unsent", component: UnsentChangesScreen },

@@ -11,6 +11,7 @@ import DocumentsMeter from "../../components/documents/DocumentsMeter";
 import ComingUp from "../../components/events/ComingUp";
 import LatestChanges from "../../components/history/LatestChanges";
 import MeetingNotes from "../../components/notes/MeetingNotes";
+import PacketShortcut from "../../components/packet/PacketShortcut";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
 
@@ -32,6 +33,7 @@ export default function OverviewScreen({ navigation }) {
             </CaseStanding>
             <Row gap={8}>
               <CallShortcut />
+              <PacketShortcut />
               <Shortcut
                 label="History"
                 icon="time-outline"

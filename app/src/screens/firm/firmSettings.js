@@ -27,6 +27,14 @@ export const firmSettings = [
     component: lazy(() => import("./OfficialFormsScreen")),
   },
   {
+    name: "PacketTemplates",
+    title: "Packet templates",
+    subtitle: "What goes in a packet, and your own PDFs",
+    icon: "documents-outline",
+    path: "packet-templates",
+    component: lazy(() => import("./PacketTemplatesScreen")),
+  },
+  {
     name: "Connections",
     title: "Connections",
     subtitle: "Credit reports, court filing and your other tools",

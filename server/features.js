@@ -16,6 +16,7 @@ import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
 import { practiceFeature } from "./practice/practiceFeature.js";
 import { processFeature } from "./processes/processFeature.js";
+import { packetFeature } from "./packets/packetFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
 
@@ -37,6 +38,7 @@ export const features = [
   intakeFeature,
   calendarFeature,
   taskFeature,
+  packetFeature,
   historyFeature,
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   formFeature,

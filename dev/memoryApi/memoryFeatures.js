@@ -6,6 +6,7 @@ import { memoryIntake } from "./memoryIntake.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
 import { memoryImports } from "./memoryImports.js";
 import { memoryProcesses } from "./memoryProcesses.js";
+import { memoryPackets } from "./memoryPackets.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
@@ -19,4 +20,5 @@ export const memoryFeatures = [
   memoryOfficialForms,
   memoryProcesses,
   memoryImports,
+  memoryPackets,
 ];

@@ -5,11 +5,12 @@ import { seedForms } from "./seedForms.js";
 import { seedIntakes } from "./seedIntakes.js";
 import { seedFirmSettings } from "./seedFirmSettings.js";
 import { seedMembers } from "./seedMembers.js";
+import { seedPackets } from "./seedPackets.js";
 import { seedWorkflow } from "./seedWorkflow.js";
 
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedIntakes, seedFirmSettings];
+const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedIntakes, seedFirmSettings, seedPackets];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

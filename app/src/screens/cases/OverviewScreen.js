@@ -13,6 +13,7 @@ import LatestChanges from "../../components/history/LatestChanges";
 import IntakeNudge from "../../components/intake/IntakeNudge";
 import IntakeShortcut from "../../components/intake/IntakeShortcut";
 import MeetingNotes from "../../components/notes/MeetingNotes";
+import PacketShortcut from "../../components/packet/PacketShortcut";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
 
@@ -35,6 +36,7 @@ export default function OverviewScreen({ navigation }) {
             <Row gap={8}>
               <CallShortcut />
               <IntakeShortcut />
+              <PacketShortcut />
               <Shortcut
                 label="History"
                 icon="time-outline"

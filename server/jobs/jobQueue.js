@@ -1,6 +1,8 @@
 import PgBoss from "pg-boss";
 import sql from "sql-template-tag";
 
+const MOST_AT_ONCE = 32;
+
 const through = (connection) => ({ executeSql: (text, values) => connection.query(text, values) });
 
 /** The jobs that are waiting or running, as `putBack` takes them. */
@@ -12,13 +14,15 @@ export const listUnfinishedJobs = (db) =>
     from pgboss.job where state < 'completed' and data->'sealed' is not null order by created_on`);
 
 /**
- * Work that must survive a restart. A job is `{ name, run(data, services), options, cron }`; `options` are
- * pg-boss's queue options. A job's data is stored encrypted. A queue that `isIdle` keeps jobs and runs none.
+ * Work that must survive a restart. A job is `{ name, run(data, services), options, cron, atOnce }`; `options` are
+ * pg-boss's queue options. Jobs of one name run side by side, up to `atOnce` in a process, so that a slow one holds
+ * up no other. A job's data is stored encrypted. A queue that `isIdle` keeps jobs and runs none.
  */
 export function createJobQueue({ db, secrets, log, isIdle = false }) {
   const boss = new PgBoss({ db: through(db.connection), supervise: !isIdle, schedule: !isIdle });
   boss.on("error", (error) => log.warn({ error }, "job queue failed"));
   const workerIds = new Map();
+  let isStopping = false;
   const wake = (name) => boss.notifyWorker(workerIds.get(name));
 
   async function perform(job, { data }, services) {
@@ -28,9 +32,32 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
       log.warn({ error, job: job.name }, "job failed");
       // pg-boss stores what is thrown, unencrypted.
       throw new Error(error.code ?? error.name);
-    } finally {
-      wake(job.name);
     }
+  }
+
+  /** Keeps one worker waiting for the job. A worker takes one job, and hands the waiting on to a new worker. */
+  function serve(job, services) {
+    const { name, cron, atOnce = cron ? 1 : MOST_AT_ONCE } = job;
+    let running = 0;
+    let waitingWorker;
+
+    async function take([next]) {
+      running++;
+      await boss.offWork({ id: await waitingWorker });
+      waitingWorker = undefined;
+      await addWorker();
+      await perform(job, next, services).finally(() => {
+        running--;
+        return addWorker();
+      });
+    }
+
+    async function addWorker() {
+      if (waitingWorker || running >= atOnce || isStopping) return;
+      waitingWorker = boss.work(name, take);
+      workerIds.set(name, await waitingWorker);
+    }
+    return addWorker();
   }
 
   return {
@@ -39,7 +66,7 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
       for (const job of jobs) {
         await boss.createQueue(job.name, job.options);
         if (isIdle) continue;
-        workerIds.set(job.name, await boss.work(job.name, ([next]) => perform(job, next, services)));
+        await serve(job, services);
         if (job.cron) await boss.schedule(job.name, job.cron);
       }
     },
@@ -53,6 +80,9 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
 
     putBack: (tx, unfinished) => boss.insert(unfinished, { db: through(tx.connection) }),
 
-    stop: () => boss.stop({ close: false, timeout: 10_000 }),
+    stop() {
+      isStopping = true;
+      return boss.stop({ close: false, timeout: 10_000 });
+    },
   };
 }

@@ -95,8 +95,21 @@ export const caseKind = defineRecordKind({
   crossCheck,
   caseIdOf: (record) => record.id,
   derive: (current, values) => statusTrail(current, values.status),
-  deeds: { undoFiled: "Filed status taken back" },
+  deeds: {
+    undoFiled: "Filed status taken back",
+    creditOrdered: "Credit report ordered, with consent",
+    creditUploaded: "Credit report uploaded, with consent",
+    filingRequested: "Filing with the court confirmed",
+    filingAccepted: "Filing accepted by the court",
+    filingRejected: "Filing rejected by the court",
+    filingDropped: "Filing ended with nothing filed",
+    filingRecorded: "Filing recorded by hand",
+    filingRepeated: "Also filed by the gateway",
+    uploadPackageMade: "CM/ECF upload package downloaded",
+  },
   checkDelete(record) {
+    if (record.filingPending)
+      throw invalid({ status: "A case cannot be deleted while its filing is pending." }, "filing_pending");
     if (wasFiled(record))
       throw invalid({ status: "A filed case cannot be deleted. Close it instead." }, "case_filed");
   },

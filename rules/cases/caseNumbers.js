@@ -8,6 +8,8 @@ export function caseNumberKey(text) {
   return parts && `${parts[1]}-${parts[3].padStart(5, "0")}`;
 }
 
+export const isSameCaseNumber = (a, b) => (caseNumberKey(a) ?? a) === (caseNumberKey(b) ?? b);
+
 /** Courts spell numbers in many ways, so an odd one gets a warning and never a refusal. */
 export function caseNumberWarning(text) {
   const parts = partsOf(text);

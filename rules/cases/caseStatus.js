@@ -35,7 +35,9 @@ const movedBy = (happening, status) =>
 
 /** The status that a case takes by itself, after an optional happening: "inviteSent" or "dataEntered". */
 export const automaticStatus = (record, happening) =>
-  movedBy(isReadyToFile(record) ? "ready" : "notReady", movedBy(happening, record.status));
+  record.filingPending
+    ? record.status
+    : movedBy(isReadyToFile(record) ? "ready" : "notReady", movedBy(happening, record.status));
 
 /** The permission that a move by hand needs, if any. `current` is null for a new case. */
 export function permissionToMove(current, to) {
@@ -49,6 +51,7 @@ export function obstacleToMove(current, to) {
   const record = startOfMove(current);
   const { status: from, statusBeforeClose } = record;
   if (to === from) return undefined;
+  if (record.filingPending) return "The status cannot change while a filing is pending.";
   if (from === "closed") {
     return to === statusBeforeClose
       ? undefined

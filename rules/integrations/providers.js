@@ -25,3 +25,12 @@ export const connectionFields = {
   username: { kind: "text", label: "Username", max: 200, required: true, when: whenConnecting },
   password: { kind: "password", label: "Password", max: 500, required: true, when: whenConnecting },
 };
+
+/** Why a firm cannot use a partner, with the manual way. Nothing when it can, or while that is not known. */
+export function connectionGap(integration) {
+  if (!integration || (integration.available && integration.connected)) return undefined;
+  const { label, manualWay } = providers[integration.provider];
+  return integration.available
+    ? `${label}: your firm is not connected. An admin can connect it in Firm settings. ${manualWay}`
+    : `${label}: no partner is set up on this server. ${manualWay}`;
+}

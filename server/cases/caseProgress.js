@@ -3,8 +3,8 @@ import { sameValue } from "../../rules/patches.js";
 import { updateCaseProgress } from "./caseSql.js";
 
 /**
- * Stores a locked case's new `workflowStep` or `missingDocuments`, and moves its status as they and the
- * `happening` call for (rules/cases/caseStatus.js). Returns the case as it now is.
+ * Stores a locked case's new `workflowStep`, `missingDocuments` or `filingPending`, and moves its status as they
+ * and the `happening` call for (rules/cases/caseStatus.js). Returns the case as it now is.
  */
 export async function advanceCase({ db, actor }, caseRecord, { happening, ...progress }) {
   const advanced = { ...caseRecord, ...progress };

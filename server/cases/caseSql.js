@@ -7,7 +7,7 @@ export const caseColumns = (actor) => sql`
   debtor_name as "debtorName", joint, joint_debtor_name as "jointDebtorName", district, trustee,
   case_number as "caseNumber", status, status_before_close as "statusBeforeClose", filed_by_hand as "filedByHand",
   petition_date as "petitionDate", first_341_date as "first341Date", workflow_step as "workflowStep",
-  missing_documents as "missingDocuments", ${stampColumns},
+  missing_documents as "missingDocuments", filing_pending as "filingPending", ${stampColumns},
   (select opened_at from case_opens mine
     where mine.firm_id = cases.firm_id and mine.case_id = cases.id and mine.user_id = ${actor.id}) as "lastOpenedAt"`;
 
@@ -46,10 +46,14 @@ export const updateCase = (db, actor, record) =>
     where firm_id = ${actor.firmId} and id = ${record.id} returning ${caseColumns(actor)}`);
 
 /** What the server works out by itself. It advances `updatedAt` but not the version. */
-export const updateCaseProgress = (db, actor, { id, status, workflowStep, missingDocuments }) =>
+export const updateCaseProgress = (
+  db,
+  actor,
+  { id, status, workflowStep, missingDocuments, filingPending },
+) =>
   db.row(sql`
     update cases set status = ${status}, workflow_step = ${workflowStep}, missing_documents = ${missingDocuments},
-      updated_at = next_instant(updated_at)
+      filing_pending = ${filingPending}, updated_at = next_instant(updated_at)
     where firm_id = ${actor.firmId} and id = ${id} returning ${caseColumns(actor)}`);
 
 export const removeCase = (db, actor, { id }) =>

@@ -22,6 +22,10 @@ export default function CaseActions() {
   const user = useUser();
   const workspace = useWorkspace();
   const needsConnection = !useIsOnline() && { disabled: true, subtitle: NEEDS_CONNECTION };
+  const awaitsCourt = record.filingPending && {
+    disabled: true,
+    subtitle: "Not while its filing is pending.",
+  };
   const [isDeleting, setDeleting] = useState(false);
   if (workspace.readOnly) return null;
 
@@ -61,7 +65,7 @@ export default function CaseActions() {
     <>
       <RowPanel>
         {!isClosed && may(user, "closeCase") && (
-          <ListRow icon="archive-outline" tone="grey" title="Close case" onPress={close} />
+          <ListRow icon="archive-outline" tone="grey" title="Close case" onPress={close} {...awaitsCourt} />
         )}
         {isClosed && may(user, "reopenCase") && (
           <ListRow icon="refresh-outline" title="Reopen case" onPress={reopen} />
@@ -82,6 +86,7 @@ export default function CaseActions() {
             title="Delete case"
             onPress={() => setDeleting(true)}
             {...needsConnection}
+            {...awaitsCourt}
           />
         )}
       </RowPanel>

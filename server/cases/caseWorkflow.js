@@ -1,0 +1,30 @@
+import { debtorsIn } from "../../rules/cases/caseDebtors.js";
+import { readWorkflow } from "../../rules/workflow/readWorkflow.js";
+import { debtStore } from "../debts/debtStore.js";
+import { sectionStore, unsealSsns } from "../workflow/sectionStore.js";
+
+export async function workflowOf({ db, actor }, caseRecord) {
+  const inCase = { caseId: caseRecord.id };
+  return readWorkflow(
+    caseRecord,
+    await sectionStore.list(db, actor, inCase),
+    await debtStore.list(db, actor, inCase),
+  );
+}
+
+/** Who the debtors are, for a partner: with full SSNs, whose use the caller must write to the history. */
+export async function identifiedDebtors(request, workflow) {
+  const ssns = await unsealSsns(request, workflow.caseRecord.id);
+  return debtorsIn(workflow).map(
+    ({ person, name, firstName, middleName, lastName, suffix, ssn, ein, address }) => ({
+      name,
+      firstName,
+      middleName,
+      lastName,
+      suffix,
+      ssn: ssn && ssns[person],
+      ein,
+      address,
+    }),
+  );
+}

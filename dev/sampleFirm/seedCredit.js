@@ -33,7 +33,8 @@ function liabilitiesBeside({ creditorName, amountCents, accountLast4, address })
 
 /** Connects the firm to the bureau and the court, and gives the Ortegas a report that waits for review. */
 export async function seedCredit({ admin, attorney, caseIds: { ortega } }) {
-  await connectPartners(admin);
+  // The in-memory api's bureau and court need no login.
+  if (admin.origin) await connectPartners(admin);
   const { items: debts } = await attorney.get(`/debts?caseId=${ortega}`);
   const { debtorName, jointDebtorName } = sampleCases.ortega;
   const xml = reportXml({

@@ -17,7 +17,11 @@ export default function RequestForm({ onDone, onOpenDebtor }) {
       {unconnected && <Notice text={unconnected} />}
       {!unconnected && gaps.length > 0 && (
         <Notice tone="amber" title="The bureau still needs" text={gaps.join("\n")}>
-          <TextLink label="Open the Debtor step" onPress={onOpenDebtor} style={{ alignSelf: "flex-start", marginVertical: -8 }} />
+          <TextLink
+            label="Open the Debtor step"
+            onPress={onOpenDebtor}
+            style={{ alignSelf: "flex-start", marginVertical: -8 }}
+          />
         </Notice>
       )}
       <View>

@@ -2,8 +2,10 @@ import { useState } from "react";
 import { countOf } from "../../../../rules/text";
 import { useFieldForm } from "../../hooks/useFieldForm";
 import { useOpenCase } from "../../hooks/useOpenCase";
+import { useReadState } from "../../hooks/useRead";
 import { useWorkspace } from "../../hooks/useSession";
 import { fileCase } from "../../services/api/filingCalls";
+import { packetLibraryRead } from "../../sync/reads/packetReads";
 import Divider from "../common/Divider";
 import FormDialog from "../common/FormDialog";
 import Notice from "../common/Notice";
@@ -22,6 +24,9 @@ const fields = {
 export default function ConfirmFilingDialog({ latest, onClose }) {
   const workspace = useWorkspace();
   const caseRecord = useOpenCase();
+  const blanks = useReadState(packetLibraryRead).summary?.blanks;
+  const lacksForm121 =
+    caseRecord.debtorKind !== "company" && blanks?.every(({ formId }) => formId !== "b121");
   // What is confirmed is the packet as it was when this opened, whatever a colleague generates meanwhile.
   const [{ document, packet, key }] = useState(() => ({ ...latest, key: workspace.newId() }));
   const form = useFieldForm({
@@ -48,6 +53,12 @@ export default function ConfirmFilingDialog({ latest, onClose }) {
         <Notice
           tone="amber"
           text="This packet still lists parts to complete. It is filed exactly as it is."
+        />
+      )}
+      {lacksForm121 && (
+        <Notice
+          tone="amber"
+          text="Form 121 will not go with it, as your firm has not added its blank. Submit it yourself."
         />
       )}
       <Field form={form} name="isSigned" />

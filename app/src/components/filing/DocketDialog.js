@@ -17,7 +17,7 @@ export default function DocketDialog({ onClose }) {
   const { id, filingPending } = caseRecord;
   const form = useFieldForm({
     fields: docketFields,
-    values: { filed: filingPending ? null : true, petitionDate: todayAtCourt(caseRecord, now) },
+    values: filingPending ? {} : { filed: true, petitionDate: todayAtCourt(caseRecord, now) },
     check: (given) => checkDocketEntry(given, caseRecord, now),
     async onSubmit(entry) {
       await recordDocketEntry(workspace, id, entry);

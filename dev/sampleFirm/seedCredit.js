@@ -38,7 +38,7 @@ export async function seedCredit({ admin, attorney, caseIds: { ortega } }) {
   const { items: debts } = await attorney.get(`/debts?caseId=${ortega}`);
   const { debtorName, jointDebtorName } = sampleCases.ortega;
   const xml = reportXml({
-    subjects: [debtorName, jointDebtorName].map(splitName),
+    subjects: [debtorName, jointDebtorName].map((name) => splitName(name.toUpperCase())),
     liabilities: liabilitiesBeside(debts.find(({ description }) => description === "Credit card")),
   });
   const file = { name: "Ortega credit report.xml", bytes: new TextEncoder().encode(xml) };

@@ -17,6 +17,7 @@ export const limits = {
   },
   noteCharacters: 50_000,
   debtsInCase: 10_000,
+  tradelinesInReport: 1000,
   assetsInCase: 500,
   rowsInList: 50,
   intake: { days: 14, debts: 500, characters: 500_000, saves: 20_000, files: 200, bytes: 500 * MEGABYTE },

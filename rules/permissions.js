@@ -7,6 +7,8 @@ const admin = { who: "a firm admin", holds: (user) => user.role === "admin" };
 
 /** Whatever is not listed here is open to every member of the firm. */
 const permissions = {
+  pullCredit: { ...attorney, what: "request a credit report" },
+  fileCase: { ...attorney, what: "file a case" },
   markFiled: { ...attorney, what: "mark a case as filed" },
   undoFiled: { ...attorney, what: "take back a filed status" },
   closeCase: { ...attorney, what: "close a case" },

@@ -1,8 +1,10 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
 import { calendarFeature } from "./calendar/calendarFeature.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
+import { creditFeature } from "./credit/creditFeature.js";
 import { debtFeature } from "./debts/debtFeature.js";
 import { documentFeature } from "./documents/documentFeature.js";
+import { filingFeature } from "./filing/filingFeature.js";
 import { firmRoutes } from "./firms/firmRoutes.js";
 import { invitationRoute } from "./firms/invitationRoute.js";
 import { formFeature } from "./forms/formFeature.js";
@@ -34,6 +36,8 @@ export const features = [
   noteFeature,
   workflowFeature,
   debtFeature,
+  creditFeature,
+  filingFeature,
   documentFeature,
   intakeFeature,
   calendarFeature,

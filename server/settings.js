@@ -32,6 +32,10 @@ const schema = z.object({
   SMTP_URL: address("smtp:", "smtps:").optional(),
   MAIL_FROM: z.string().includes("@", { message: "must be an e-mail address" }).optional(),
   CREDIT_URL: address("http:", "https:").optional(),
+  CREDIT_INTERFACE: z
+    .string()
+    .regex(/^[ -~]+$/, "must be the name that the credit vendor issued")
+    .optional(),
   COURT_URL: address("http:", "https:").optional(),
   PRACTICE_URL: address("http:", "https:").optional(),
   CRM_URL: address("http:", "https:").optional(),
@@ -72,6 +76,7 @@ export function readSettings(environment) {
     secretKey: data.SECRET_KEY,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Quittance <no-reply@${publicUrl.hostname}>`,
+    creditInterface: data.CREDIT_INTERFACE,
     partners: {
       credit: data.CREDIT_URL,
       court: data.COURT_URL,

@@ -1,7 +1,9 @@
 import { memoryAccounts } from "./memoryAccounts.js";
 import { memoryCalendar } from "./memoryCalendar.js";
 import { memoryCases } from "./memoryCases.js";
+import { memoryCredit } from "./memoryCredit.js";
 import { memoryDocuments } from "./memoryDocuments.js";
+import { memoryFiling } from "./memoryFiling.js";
 import { memoryIntake } from "./memoryIntake.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
 import { memoryImports } from "./memoryImports.js";
@@ -21,4 +23,6 @@ export const memoryFeatures = [
   memoryProcesses,
   memoryImports,
   memoryPackets,
+  memoryCredit,
+  memoryFiling,
 ];

@@ -1,4 +1,6 @@
 import { seedCalendar } from "./seedCalendar.js";
+import { seedCredit } from "./seedCredit.js";
+import { seedFiling } from "./seedFiling.js";
 import { seedCases } from "./seedCases.js";
 import { seedDocuments } from "./seedDocuments.js";
 import { seedForms } from "./seedForms.js";
@@ -10,7 +12,7 @@ import { seedWorkflow } from "./seedWorkflow.js";
 
 
 /** Each gets `{ attorney, staff, admin, caseIds, clientFor }`. They use only the API, real or in-memory. */
-const seeders = [seedWorkflow, seedDocuments, seedCalendar, seedIntakes, seedFirmSettings, seedPackets];
+const seeders = [seedFiling, seedWorkflow, seedDocuments, seedCalendar, seedIntakes, seedFirmSettings, seedPackets, seedCredit];
 
 export async function seedSampleFirm(installation) {
   const members = await seedMembers(installation);

@@ -35,6 +35,7 @@ export const unfinishedSteps = (workflow) => steps.filter((step) => !isStepCompl
 export function nextThingToDo(workflow) {
   const { status, missingDocuments } = workflow.caseRecord;
   if (status === "filed" || status === "closed") return undefined;
+  if (workflow.caseRecord.filingPending) return { words: "wait for the court's answer" };
   const [step] = unfinishedSteps(workflow);
   const tasks = [
     step && `finish ${step.label}`,

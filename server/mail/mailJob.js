@@ -5,6 +5,8 @@ const TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTim
 /** Delivers `{ to, subject, text }` by SMTP or, on a localhost server with none, to the terminal. */
 export const mailJob = {
   name: "mail",
+  // One at a time, so that mail arrives in the order in which it was asked for.
+  atOnce: 1,
   options: { retryLimit: 14, retryDelay: 2, retryBackoff: true, expireInSeconds: 90 },
   async run({ to, subject, text }, { settings }) {
     if (settings.smtpUrl) {

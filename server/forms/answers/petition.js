@@ -5,6 +5,7 @@ import { lastFourOf } from "../../../rules/fields/ssnMasks.js";
 import { addressLine, joined } from "../../../rules/forms/printedText.js";
 import { listInWords } from "../../../rules/text.js";
 import { fullName } from "../../../rules/workflow/names.js";
+import { creditorBand, moneyBand } from "../../../rules/workflow/sizeBands.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
 import { assetTotals, debtTotals } from "../../../rules/workflow/totals.js";
 import { missingAnswers, optionLabel, overflow, reviewOf } from "./wording.js";
@@ -33,11 +34,6 @@ const CASE_LINES = {
   16: ["debtNature", "otherDebtNature"],
   17: ["expectsFunds"],
 };
-
-// The top of each band but the last, on lines 18 to 20.
-const CREDITOR_BANDS = [49, 99, 199, 999, 5000, 10_000, 25_000, 50_000, 100_000];
-const MONEY_BANDS = [5e4, 1e5, 5e5, 1e6, 1e7, 5e7, 1e8, 5e8, 1e9, 1e10, 5e10].map((dollars) => dollars * 100);
-const bandOf = (tops, value) => (value === null ? null : tops.filter((top) => value > top).length);
 
 const ITIN = /^9\d\d-(5\d|6[0-5]|[7-9]\d)-/;
 
@@ -129,11 +125,10 @@ export function petitionAnswers({ workflow, firm, attorney }) {
   const debtors = people.map(aboutPerson);
   const [earlierCases, relatedCases] = [debtor.earlierCases, debtor.relatedCases].map(courtCases);
   const businesses = Object.values(debtor.businesses);
-  const creditorCount = new Set(debts.map(({ creditorName }) => creditorName.toLowerCase())).size;
   const bands = {
-    creditorBand: bandOf(CREDITOR_BANDS, creditorCount || null),
-    assetBand: bandOf(MONEY_BANDS, reviewOf(workflow, "assets").amount(assetTotals(workflow).total)),
-    debtBand: bandOf(MONEY_BANDS, reviewOf(workflow, "debts").amount(debtTotals(workflow).total)),
+    creditorBand: creditorBand(debts),
+    assetBand: moneyBand(reviewOf(workflow, "assets").amount(assetTotals(workflow).total)),
+    debtBand: moneyBand(reviewOf(workflow, "debts").amount(debtTotals(workflow).total)),
   };
   return {
     // Page 9 is only for a debtor with no attorney.

@@ -1,6 +1,9 @@
 import Columns from "../../components/common/Columns";
 import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
+import FileButton from "../../components/filing/FileButton";
+import FileYourself from "../../components/filing/FileYourself";
+import FilingNotice from "../../components/filing/FilingNotice";
 import PacketChoices from "../../components/packet/PacketChoices";
 import PacketPanel from "../../components/packet/PacketPanel";
 import PacketParts from "../../components/packet/PacketParts";
@@ -9,6 +12,7 @@ import SeparateFiles from "../../components/packet/SeparateFiles";
 import ToComplete from "../../components/packet/ToComplete";
 import ConnectionNote from "../../components/sync/ConnectionNote";
 import NotLoaded from "../../components/sync/NotLoaded";
+import { useFilingPage } from "../../hooks/useFilingPage";
 import { useCaseDashboard } from "../../hooks/useOpenCase";
 import { usePacket, usePacketChoices } from "../../hooks/usePacket";
 
@@ -17,6 +21,7 @@ export default function PacketScreen() {
   const latest = usePacket();
   const choices = usePacketChoices(latest);
   const { facts, packet } = latest;
+  const { scrollRef, offersFiling } = useFilingPage();
   const bar = <TopBar title="Packet & filing" exit="back" />;
   if (!dashboard.isWhole) {
     return (
@@ -26,11 +31,12 @@ export default function PacketScreen() {
     );
   }
   return (
-    <Page bar={bar}>
+    <Page bar={bar} scrollRef={scrollRef} footer={offersFiling && <FileButton latest={latest} />}>
       <ConnectionNote what="Making or filing a packet" />
       <Columns
         first={
           <>
+            <FilingNotice />
             <PacketChoices choices={choices} />
             <RequirementsPanel requirements={choices.requirements} />
             <PacketPanel latest={latest} choices={choices} />
@@ -41,6 +47,7 @@ export default function PacketScreen() {
           <>
             <PacketParts choices={choices} />
             <SeparateFiles facts={facts} choices={choices} />
+            {offersFiling && <FileYourself latest={latest} />}
           </>
         }
       />

@@ -1,3 +1,4 @@
+import { keptLock } from "./keptLock.web";
 import { journalledStorage } from "./outboxJournal";
 
 export { forgetJournal as forgetSharedCopy } from "./outboxJournal";
@@ -9,8 +10,9 @@ export function shareAmongTabs(scope, plain) {
 
   const tabs = {
     announce,
-    exclusive: (work) =>
+    exclusive: keptLock((work) =>
       navigator.locks.request(`${scope}outbox`, () => whileLocked(work, () => announce({}))),
+    ),
     asOnlySender: (work) => navigator.locks.request(`${scope}sender`, work),
     listen(listener) {
       channel.onmessage = ({ data }) => listener(data);

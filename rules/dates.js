@@ -14,6 +14,12 @@ const TYPED_FORMATS = [
 
 const twoDigits = (number) => String(number).padStart(2, "0");
 
+/** A form checks its dates on each key, and nearly all are written in one of two ways. */
+function usualDate(parts) {
+  const date = parts.replace(/^(\d\d \d\d) (\d{4})$/, "$2 $1").replaceAll(" ", "-");
+  return /^(19|20)\d\d-\d\d-\d\d$/.test(date) && new Date(date).toJSON()?.startsWith(date) && date;
+}
+
 /** The calendar date that a person typed, month first, or null when it is none. */
 export function parseTypedDate(text) {
   const parts = text
@@ -26,6 +32,8 @@ export function parseTypedDate(text) {
     // A last single digit is padded only where it is the day: "1/7/2" is an unfinished year.
     .replace(/\b\d(?= )/g, "0$&")
     .replace(/^(\d{4} \d\d) (\d)$/, "$1 0$2");
+  const usual = usualDate(parts);
+  if (usual) return usual;
   for (const format of TYPED_FORMATS) {
     const date = moment.utc(parts, format, true);
     if (date.year() >= 1900 && date.year() < 2100) return date.format(CALENDAR_DATE);
@@ -33,8 +41,12 @@ export function parseTypedDate(text) {
   return null;
 }
 
-/** The date on this device's calendar at an instant, by default now. */
-export const calendarDateOf = (instant) => moment(instant).format(CALENDAR_DATE);
+/** The date on this device's calendar at an instant, by default now. A date stays as it is. */
+export function calendarDateOf(instant = Date.now()) {
+  if (instant.length === CALENDAR_DATE.length) return instant;
+  const local = new Date(instant);
+  return `${local.getFullYear()}-${twoDigits(local.getMonth() + 1)}-${twoDigits(local.getDate())}`;
+}
 
 export const formatDate = (date) => moment.utc(date).format("MMM D, YYYY");
 
@@ -47,7 +59,11 @@ export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY).t
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
-export const weekdayOf = (date) => moment.weekdays(new Date(date).getUTCDay());
+const [WEEKDAYS, MONTHS] = [moment.weekdays(), moment.months()];
+
+export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
+
+export const monthOf = (date) => MONTHS[new Date(date).getUTCMonth()];
 
 const TYPED_TIME = /^(\d{1,2})(?:[:. ]?([0-5]\d)(?::00)?)?\s*(?:([ap])\.?\s?(?:m\.?)?)?$/;
 

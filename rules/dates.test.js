@@ -50,4 +50,5 @@ test("a date reads back from both ways of showing it, in any time zone", () => {
 test("an instant's date is the one on the device's calendar", () => {
   process.env.TZ = "America/Chicago";
   assert.equal(calendarDateOf("2027-01-08T03:00:00Z"), "2027-01-07");
+  assert.equal(calendarDateOf("2027-01-08"), "2027-01-08");
 });

@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 import { findCases } from "../../../rules/cases/caseSearch";
 import { casePageRead } from "../sync/reads/caseReads";
+import { sharedWork } from "../utils/sharedWork";
 import { useReadState, useWhileVisible } from "./useRead";
 import { useWorkspace } from "./useSession";
 import { useRecords } from "./useSynced";
@@ -8,13 +9,18 @@ import { useRecords } from "./useSynced";
 const TYPING_PAUSE = 200;
 const ROWS_AHEAD = 25;
 
+const ordered = sharedWork((cases) => findCases(cases, {}));
+
 /** The cached cases that fit the filters, at once, while the server's pages arrive just ahead of the scrolling. */
 export function useCaseList({ q, chapter, status }) {
   const workspace = useWorkspace();
   const filters = useMemo(() => ({ q: q.trim() || undefined, chapter, status }), [q, chapter, status]);
   const shownFilters = useDeferredValue(filters);
-  const everyCase = useRecords("case");
-  const cases = useMemo(() => findCases(everyCase, shownFilters), [everyCase, shownFilters]);
+  const everyCase = ordered(useRecords("case"));
+  const cases = useMemo(
+    () => (Object.values(shownFilters).some(Boolean) ? findCases(everyCase, shownFilters) : everyCase),
+    [everyCase, shownFilters],
+  );
 
   const [askedFilters, setAskedFilters] = useState(filters);
   const lastRowSeen = useRef(0);

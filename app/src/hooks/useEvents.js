@@ -2,20 +2,16 @@ import { useMemo } from "react";
 import useLatestCallback from "use-latest-callback";
 import { inAgendaOrder, isAhead } from "../../../rules/calendar/agenda";
 import { agendaSpan, eventPageRead, reachOf, refreshSpan } from "../sync/reads/eventReads";
+import { sharedWork } from "../utils/sharedWork";
 import { useNow } from "./useNow";
 import { useReadState, useWhileVisible } from "./useRead";
 import { useWorkspace } from "./useSession";
 import { useRecords, useSynced } from "./useSynced";
 
-// Home and the calendar share one sorting of a list.
-const ordered = new WeakMap();
+const ordered = sharedWork(inAgendaOrder);
 
 /** The events on this device, or one case's, in the agenda's order. */
-export function useEvents(caseId) {
-  const events = useRecords("event", caseId);
-  if (!ordered.has(events)) ordered.set(events, inAgendaOrder(events));
-  return ordered.get(events);
-}
+export const useEvents = (caseId) => ordered(useRecords("event", caseId));
 
 export function useEventsAhead(caseId) {
   const events = useEvents(caseId);

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { set, useForm, useWatch } from "react-hook-form";
 import { validValues } from "../../../rules/fields/checkFields";
 import { fieldNamed, leafFields } from "../../../rules/fields/fieldTree";
+import { createStore } from "../utils/store";
 import { fromTyped, soundValues, toTyped } from "../utils/typedValues";
 
 /**
@@ -18,12 +19,14 @@ export function useFieldForm({
   onSubmit,
 }) {
   const [shownFields] = useState(() => new Map());
-  const isBusy = useRef(false);
+  const [busy] = useState(() => createStore(false));
+  const hasFailed = useRef(false);
   const checkTyped = (typed) => check(fromTyped(fields, typed, context));
   const shownErrorsIn = ({ errors = {} }) =>
     Object.entries(errors).filter(([name]) => shownFields.get(name)?.control);
 
-  const form = useForm({
+  // Its formState changes once more on mounting, and would make every field draw twice. See useFormState.
+  const { formState, ...form } = useForm({
     defaultValues: typing,
     shouldFocusError: false,
     resolver(typed) {
@@ -48,15 +51,20 @@ export function useFieldForm({
 
   /** Checks the form and then runs `action` in the place of `onSubmit`. Tells whether both went well. */
   async function submitWith(action) {
-    if (isBusy.current) return false;
-    isBusy.current = true;
-    let failure;
-    const attempt = async () => action(checkTyped(form.getValues()));
-    const attemptOnce = () => attempt().catch((error) => (failure = error));
-    await form.handleSubmit(attemptOnce, attemptOnce)();
-    if (failure) showFailure(failure);
-    isBusy.current = false;
-    return !failure;
+    if (busy.get()) return false;
+    busy.set(true);
+    if (hasFailed.current) form.clearErrors();
+    hasFailed.current = false;
+    try {
+      await action(checkTyped(form.getValues()));
+    } catch (failure) {
+      hasFailed.current = true;
+      // From now on each key checks again. A sound form is spared this, as it redraws every field.
+      await form.handleSubmit(() => {})();
+      showFailure(failure);
+    }
+    busy.set(false);
+    return !hasFailed.current;
   }
 
   function moveOnFrom(name) {
@@ -73,6 +81,7 @@ export function useFieldForm({
     fields,
     context,
     shownFields,
+    busy,
     submit: () => submitWith(onSubmit),
     submitWith,
     moveOnFrom,

@@ -10,3 +10,7 @@ export const useIsWide = () => useWindowDimensions().width >= sizes.wide;
 export const usePaneWidth = () => useWindowDimensions().width - use(SideWidthContext);
 
 export const useHasTwoColumns = () => usePaneWidth() >= sizes.twoColumns;
+
+/** How many rows a list needs to fill the window, beside the other things on its screen. */
+export const useRowsInView = ({ rowHeight, otherHeight }) =>
+  Math.max(1, Math.ceil((useWindowDimensions().height - otherHeight) / rowHeight));

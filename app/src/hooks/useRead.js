@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
-import { use, useEffect, useEffectEvent } from "react";
+import { use, useEffect } from "react";
 import { AppState } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { useWorkspace } from "./useSession";
 import { useIsOnline, useSynced } from "./useSynced";
 
@@ -10,12 +11,12 @@ const REVALIDATE_EVERY = 10_000;
 export function useWhileVisible(work, key, interval = REVALIDATE_EVERY) {
   const navigation = use(NavigationContext);
   const isOnline = useIsOnline();
-  const runIfVisible = useEffectEvent(() => {
+  // Not useEffectEvent, which React 19.2 never updates inside a memo component.
+  const run = useLatestCallback(() => {
     if (AppState.currentState !== "background" && navigation?.isFocused() !== false) work();
   });
 
   useEffect(() => {
-    const run = () => runIfVisible();
     // After the first paint, which comes from the cache.
     const first = setTimeout(run, 30);
     const timer = setInterval(run, interval);
@@ -27,7 +28,7 @@ export function useWhileVisible(work, key, interval = REVALIDATE_EVERY) {
       appState.remove();
       stopListening?.();
     };
-  }, [key, interval, isOnline, navigation]);
+  }, [key, interval, isOnline, navigation, run]);
 }
 
 /** What is known of a read (see sync/reader.js). `summary` is undefined until it has been fetched once. */

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 import { patchBetween, sameValue } from "../../../rules/patches";
+import { afterPaint } from "../services/afterPaint";
 import { showToast } from "../services/toast";
 import { toTyped, withoutSecrets } from "../utils/typedValues";
 import { useFieldForm } from "./useFieldForm";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useWorkspace } from "./useSession";
+import { useSteady } from "./useSteady";
 
 /**
  * The form of a screen that saves one record and then leaves: a `record` to edit, or else a new one starting from
@@ -30,7 +32,7 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
     };
   });
 
-  const context = workspace.contextFor(opened ?? defaults);
+  const context = useSteady(workspace.contextFor(opened ?? defaults));
   const changesTo = (values) => (opened ? patchBetween(kind.valuesOf(opened), values) : values);
 
   function finish() {
@@ -50,6 +52,8 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
         : workspace.create(kind.name, recordId, values));
       finish();
       showToast("Saved");
+      // "Saved" does not wait for the next screen to be drawn.
+      await afterPaint();
       onSaved(saved);
     },
   });
@@ -71,5 +75,12 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
     onDiscard: finish,
   });
 
-  return { ...form, opened, recordId, finish, readOnly: workspace.readOnly, wasRestored: Boolean(draft) };
+  return useSteady({
+    ...form,
+    opened,
+    recordId,
+    finish,
+    readOnly: workspace.readOnly,
+    wasRestored: Boolean(draft),
+  });
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { sectionId } from "../../../rules/workflow/sectionKind";
+import { afterPaint } from "../services/afterPaint";
 import { showFailure } from "../services/questions";
 import { showToast } from "../services/toast";
 import { openSectionTyping } from "../utils/sectionTyping";
@@ -8,6 +9,7 @@ import { fromTyped } from "../utils/typedValues";
 import { useFieldForm } from "./useFieldForm";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useWorkspace } from "./useSession";
+import { useSteady } from "./useSteady";
 
 /** The form of one workflow step. Leaving its screen saves it; typing that is wrong so far stays, as a draft too. */
 export function useSectionForm(step, workflow) {
@@ -68,7 +70,7 @@ export function useSectionForm(step, workflow) {
 
   useLeaveGuard({ hasUnsaved: () => hasUnsaved() && !isSound(), onDiscard: () => show(typing.afresh()) });
 
-  return {
+  return useSteady({
     ...form,
     recordId,
     wasRestored,
@@ -77,6 +79,8 @@ export function useSectionForm(step, workflow) {
 
     /** Saves what there is to save, with any `marks` on the step, and tells whether it may now be left. */
     settle: async (marks) =>
-      workspace.readOnly || (!marks && !hasUnsaved()) || form.submitWith(() => save(marks)),
-  };
+      workspace.readOnly ||
+      (!marks && !hasUnsaved()) ||
+      form.submitWith(() => save(marks)).finally(afterPaint),
+  });
 }

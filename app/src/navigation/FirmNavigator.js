@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { Suspense } from "react";
+import { Platform } from "react-native";
 import CaseGate from "../components/cases/CaseGate";
 import BackgroundWork from "../components/sync/BackgroundWork";
 import ConflictWatcher from "../components/sync/ConflictWatcher";
@@ -8,11 +9,14 @@ import { firmLinking, placeIn } from "./addresses";
 import MainNavigator from "./MainNavigator";
 import { navigationRef } from "./moves";
 import { containerLook, stackLook } from "./navigationLook";
+import ScreenFrame from "./ScreenFrame";
 import { stackScreens } from "./stackScreens";
 import { whileScreenLoads } from "./TabSet";
 import WideFrame from "./WideFrame";
 
 const Stack = createStackNavigator();
+// Detaching in a browser would throw away a covered screen's layout, which ScreenCover keeps.
+const screenOptions = { ...stackLook, detachPreviousScreen: Platform.OS !== "web" };
 
 function aroundStack({ state, children }) {
   const place = placeIn(state);
@@ -26,29 +30,33 @@ function aroundStack({ state, children }) {
 
 const onDemand = ({ children }) => <Suspense fallback={whileScreenLoads}>{children}</Suspense>;
 
+const onItsOwn = (screen) => <ScreenFrame>{onDemand(screen)}</ScreenFrame>;
+
 const inItsCase = (screen) => (
-  <CaseGate
-    key={screen.route.params.caseId}
-    caseId={screen.route.params.caseId}
-    holdsForm={screen.route.name !== "Case"}
-  >
-    {onDemand(screen)}
-  </CaseGate>
+  <ScreenFrame>
+    <CaseGate
+      key={screen.route.params.caseId}
+      caseId={screen.route.params.caseId}
+      holdsForm={screen.route.name !== "Case"}
+    >
+      {onDemand(screen)}
+    </CaseGate>
+  </ScreenFrame>
 );
 
 /** Everything that a member of a firm sees. */
 export default function FirmNavigator() {
   return (
     <NavigationContainer ref={navigationRef} linking={firmLinking} {...containerLook}>
-      <Stack.Navigator screenOptions={stackLook} layout={aroundStack}>
-        <Stack.Screen name="Main" component={MainNavigator} />
+      <Stack.Navigator screenOptions={screenOptions} layout={aroundStack}>
+        <Stack.Screen name="Main" component={MainNavigator} layout={onItsOwn} />
         {stackScreens.map(({ name, title, path, component }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
             options={{ title }}
-            layout={path.startsWith("cases/:caseId") ? inItsCase : onDemand}
+            layout={path.startsWith("cases/:caseId") ? inItsCase : onItsOwn}
           />
         ))}
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import { Suspense } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import Page from "../components/common/Page";
 import Skeleton from "../components/common/Skeleton";
+import ScreenFrame from "./ScreenFrame";
 import TabStrip from "./TabStrip";
 
 const Tabs = createBottomTabNavigator();
@@ -24,7 +25,9 @@ export default function TabSet({ tabs, showsStrip = true }) {
       screenLayout={({ children }) => (
         // The strip already keeps clear of the home bar.
         <SafeAreaInsetsContext value={showsStrip && insets.bottom ? { ...insets, bottom: 0 } : insets}>
-          <Suspense fallback={whileScreenLoads}>{children}</Suspense>
+          <ScreenFrame>
+            <Suspense fallback={whileScreenLoads}>{children}</Suspense>
+          </ScreenFrame>
         </SafeAreaInsetsContext>
       )}
     >

@@ -1,15 +1,19 @@
 import moment from "moment";
+import { calendarDateOf, daysBetween, formatTime, monthOf } from "../../../rules/dates";
 
-export const clockTime = (instant) => moment(instant).format("h:mm A");
+// Every row of a list asks these, so they do without moment's parsing.
+
+export const clockTime = (instant) => formatTime(new Date(instant).toTimeString().slice(0, 5));
 
 /** "Today", "Yesterday", "Tomorrow", "Jan 8", or with its year when that is not this one. */
 export function dayInWords(instantOrDate) {
-  const day = moment(instantOrDate).startOf("day");
-  const nearby = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" }[day.diff(moment().startOf("day"), "days")];
-  return nearby ?? day.format(day.isSame(moment(), "year") ? "MMM D" : "MMM D, YYYY");
+  const [date, today] = [calendarDateOf(instantOrDate), calendarDateOf()];
+  const [year, , day] = date.split("-");
+  const nearby = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" }[daysBetween(today, date)];
+  return nearby ?? `${monthOf(date).slice(0, 3)} ${Number(day)}${today.startsWith(year) ? "" : `, ${year}`}`;
 }
 
-const isToday = (instant) => moment(instant).isSame(moment(), "day");
+const isToday = (instant) => calendarDateOf(instant) === calendarDateOf();
 
 /** The time if it was today, otherwise the day. */
 export const shortWhen = (instant) => (isToday(instant) ? clockTime(instant) : dayInWords(instant));

@@ -1,8 +1,8 @@
-import moment from "moment";
-import { StyleSheet, View } from "react-native";
-import { weekdayOf } from "../../../../rules/dates";
+import { StyleSheet } from "react-native";
+import { monthOf, weekdayOf } from "../../../../rules/dates";
 import { countOf } from "../../../../rules/text";
 import { colors, tones } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
 
@@ -46,7 +46,7 @@ function Titles({ titles, count }) {
 /** A day of the month grid. Its `marking` (see MonthGrid) has `titles` where there is room, otherwise `dots`. */
 export default function DayCell({ date, marking, onPress }) {
   const { count, dots, titles, isChosen, isToday } = marking;
-  const name = `${weekdayOf(date.dateString)}, ${moment.months(date.month - 1)} ${date.day}`;
+  const name = `${weekdayOf(date.dateString)}, ${monthOf(date.dateString)} ${date.day}`;
   return (
     <Tappable
       aria-label={count ? `${name}, ${countOf(count, "event")}` : name}
@@ -67,7 +67,7 @@ export default function DayCell({ date, marking, onPress }) {
       {titles ? (
         <Titles titles={titles} count={count} />
       ) : (
-        count > 0 && <View style={[styles.dot, dotsIn(dots)]} />
+        count > 0 && <Box style={[styles.dot, dotsIn(dots)]} />
       )}
     </Tappable>
   );

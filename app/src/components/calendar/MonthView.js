@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { eventsByDay } from "../../../../rules/calendar/agenda";
 import { sizes } from "../../constants/theme";
@@ -15,11 +15,6 @@ export default function MonthView({ day, onChoose }) {
   const month = day.slice(0, 7);
   const events = useEvents();
   const days = useMemo(() => eventsByDay(events, month), [events, month]);
-  // The grid is painted first, and the day's rows straight after.
-  const dayEvents = useDeferredValue(
-    useMemo(() => <DayEvents day={day} events={days.get(day)} />, [day, days]),
-    null,
-  );
   const sideBySide = usePaneWidth() >= SIDE_BY_SIDE_FROM;
 
   return (
@@ -28,7 +23,7 @@ export default function MonthView({ day, onChoose }) {
         <MonthGrid day={day} days={days} onChoose={onChoose} />
       </View>
       <View role="region" aria-label="Events of the day" style={sideBySide && styles.aside}>
-        {dayEvents}
+        <DayEvents day={day} events={days.get(day)} />
       </View>
     </ScrollView>
   );

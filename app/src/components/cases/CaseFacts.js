@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { caseKind } from "../../../../rules/cases/caseKind";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { displayValue } from "../../../../rules/fields/valueKinds";
@@ -6,6 +6,7 @@ import { colors } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import RowPanel from "../common/RowPanel";
 import Words from "../common/Words";
@@ -37,14 +38,14 @@ export default function CaseFacts() {
         return (
           <Row key={name} style={styles.fact}>
             <Icon name={icon} color={colors.brand} />
-            <View style={layout.fill}>
+            <Box style={layout.fill}>
               <Words size="tiny" color={colors.muted}>
                 {field.label}
               </Words>
               <Words selectable color={value ? colors.ink : colors.muted}>
                 {value ?? whenEmpty}
               </Words>
-            </View>
+            </Box>
             <WaitingPill kind="case" id={record.id} path={[name]} />
           </Row>
         );

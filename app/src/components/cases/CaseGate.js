@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import { useLastSeen } from "../../hooks/useLastSeen";
 import { OpenCaseContext } from "../../hooks/useOpenCase";
 import { useRead } from "../../hooks/useRead";
@@ -17,8 +17,10 @@ export default function CaseGate({ caseId, holdsForm, children }) {
   const state = useRead(dashboardRead(caseId));
   const current = useRecord("case", caseId);
   const lastSeen = useLastSeen(current);
-  // What is typed in a form can then still be saved, and copied from Unsent changes.
-  const record = holdsForm ? lastSeen : current;
+  // A form is not redrawn ahead of its own "Saved".
+  const behindForm = useDeferredValue(lastSeen) ?? lastSeen;
+  // What is typed in a form can still be saved once the case is deleted, and copied from Unsent changes.
+  const record = holdsForm ? behindForm : current;
   const isSending = useSynced(({ outbox }) =>
     outbox.entries().some((entry) => entry.caseId === caseId && !entry.refusal),
   );

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { colors } from "../../constants/theme";
 import { useRecord } from "../../hooks/useSynced";
@@ -9,6 +9,7 @@ import Divider from "../common/Divider";
 import IconLine from "../common/IconLine";
 import { layout } from "../common/layout";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import WaitingPill from "../sync/WaitingPill";
@@ -32,10 +33,10 @@ export default memo(function CaseTile({ caseId, isOpen = false, style }) {
       </Row>
       <Divider />
       <Row gap={8}>
-        <View style={styles.lines}>
+        <Box style={styles.lines}>
           <IconLine icon="business-outline" text={caseReference(record)} />
           <CaseDateLine record={record} />
-        </View>
+        </Box>
         <WaitingPill kind="case" id={caseId} />
       </Row>
     </Panel>

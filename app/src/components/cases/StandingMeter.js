@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import ProgressMeter from "../common/ProgressMeter";
 import Row from "../common/Row";
 import Words from "../common/Words";
@@ -7,7 +8,7 @@ import Words from "../common/Words";
 /** One of the meters that share a line of CaseStanding. */
 export default function StandingMeter({ label, percent, reading = `${percent}%` }) {
   return (
-    <View style={styles.meter}>
+    <Box style={styles.meter}>
       <Row apart wrap gap={0}>
         <Words size="small" color={colors.muted}>
           {label}
@@ -17,7 +18,7 @@ export default function StandingMeter({ label, percent, reading = `${percent}%` 
         </Words>
       </Row>
       <ProgressMeter label={label} percent={percent} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { Fragment } from "react";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { useHasTwoColumns } from "../../hooks/useLayout";
+import { Box } from "./primitives";
+import TopFirst from "./TopFirst";
 
 /** Two stacks of cards: side by side where there is room, otherwise the first above the second. */
 export default function Columns({ first, second }) {
   const sideBySide = useHasTwoColumns();
   const column = [styles.stack, sideBySide && styles.column];
   return (
-    <View style={[styles.stack, sideBySide && styles.columns]}>
-      <View style={column}>{first}</View>
-      <View style={column}>{second}</View>
-    </View>
+    <Box style={[styles.stack, sideBySide && styles.columns]}>
+      <TopFirst first={sideBySide ? 2 : 1}>
+        <Box style={column}>{first}</Box>
+        <Box style={column}>
+          <TopFirst first={sideBySide ? 3 : 1}>
+            {second?.type === Fragment ? second.props.children : second}
+          </TopFirst>
+        </Box>
+      </TopFirst>
+    </Box>
   );
 }
 

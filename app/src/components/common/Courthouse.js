@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 
 /** The drawing in the lower right corner of a deep blue panel. */
@@ -20,7 +20,8 @@ export default function Courthouse({ width = 150 }) {
 }
 
 const styles = StyleSheet.create({
-  building: { position: "absolute", bottom: 0, alignItems: "center" },
+  // A browser would paint it over the text that follows it.
+  building: { position: "absolute", zIndex: Platform.select({ web: -1 }), bottom: 0, alignItems: "center" },
   roof: { borderColor: colors.clear, borderBottomColor: colors.deepArt },
   stone: { backgroundColor: colors.deepArt, borderRadius: 1 },
   columns: { flexDirection: "row", justifyContent: "space-between" },

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import { Box } from "./primitives";
 
 export default function Divider() {
-  return <View style={styles.line} />;
+  return <Box style={styles.line} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,18 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { tones } from "../../constants/theme";
 import Icon from "./Icon";
+import { Box } from "./primitives";
 
 export default function IconTile({ icon, tone = "blue", size = 40, round = false }) {
   const { text, ground } = tones[tone];
   return (
-    <View
+    <Box
       style={[
         styles.tile,
         { width: size, height: size, borderRadius: round ? size / 2 : 10, backgroundColor: ground },
       ]}
     >
       <Icon name={icon} size={size / 2} color={text} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import { Box } from "./primitives";
 
 export default function ProgressMeter({ label, percent }) {
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -11,8 +12,8 @@ export default function ProgressMeter({ label, percent }) {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.filled, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.filled, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 

@@ -1,8 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { remembered } from "../../../../rules/calendar/remembered";
+import { Box } from "./primitives";
+
+const spaced = remembered((gap) => StyleSheet.create({ spacing: { gap } }).spacing);
 
 /** Children side by side, centred on one line. */
 export default function Row({ gap = 12, apart = false, wrap = false, style, ...rest }) {
-  return <View style={[styles.row, { gap }, apart && styles.apart, wrap && styles.wrap, style]} {...rest} />;
+  return (
+    <Box style={[styles.row, spaced(gap), apart && styles.apart, wrap && styles.wrap, style]} {...rest} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { Children, Fragment } from "react";
 import { StyleSheet } from "react-native";
 import Divider from "./Divider";
 import Panel from "./Panel";
+import TopFirst from "./TopFirst";
 
 /** A card of rows with a line between each two. With no rows there is no card. */
 export default function RowPanel({ children }) {
@@ -9,12 +10,14 @@ export default function RowPanel({ children }) {
   if (!rows.length) return null;
   return (
     <Panel style={styles.panel}>
-      {rows.map((row, place) => (
-        <Fragment key={row.key}>
-          {place > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <TopFirst first={4}>
+        {rows.map((row, place) => (
+          <Fragment key={row.key}>
+            {place > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </TopFirst>
     </Panel>
   );
 }

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { layout } from "./layout";
+import { Box } from "./primitives";
 import Row from "./Row";
 import TextLink from "./TextLink";
 import Words from "./Words";
@@ -8,15 +9,15 @@ import Words from "./Words";
 /** A title over its content. `action` is `{ label, onPress }`, such as "See all". */
 export default function Section({ title, action, children }) {
   return (
-    <View>
+    <Box>
       <Row apart style={styles.heading}>
         <Words role="heading" aria-level={2} size="heading" weight="bold" style={layout.shrink}>
           {title}
         </Words>
         {action && <TextLink {...action} />}
       </Row>
-      <View style={styles.content}>{children}</View>
-    </View>
+      <Box style={styles.content}>{children}</Box>
+    </Box>
   );
 }
 

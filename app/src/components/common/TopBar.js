@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -7,6 +7,7 @@ import SyncBadge from "../sync/SyncBadge";
 import SyncBanner from "../sync/SyncBanner";
 import IconButton from "./IconButton";
 import { layout } from "./layout";
+import { Box } from "./primitives";
 import Row from "./Row";
 import TextLink from "./TextLink";
 import Words from "./Words";
@@ -19,7 +20,7 @@ export default function TopBar({ title, exit, action, showsSync = true }) {
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   return (
-    <View>
+    <Box>
       <Row gap={4} style={[styles.bar, isWide && styles.wideBar, { borderTopWidth: top }]}>
         <Row style={!isWide && styles.side}>
           {exit && <IconButton {...exits[exit]} size={24} color={colors.surface} onPress={goBack} />}
@@ -51,7 +52,7 @@ export default function TopBar({ title, exit, action, showsSync = true }) {
         </Row>
       </Row>
       {showsSync && <SyncBanner />}
-    </View>
+    </Box>
   );
 }
 

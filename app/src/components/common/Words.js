@@ -1,5 +1,9 @@
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
+import { remembered } from "../../../../rules/calendar/remembered";
 import { colors, typefaces } from "../../constants/theme";
+import { Text } from "./primitives";
+
+const inked = remembered((color) => StyleSheet.create({ ink: { color } }).ink);
 
 /** All of the app's text. `lines` cuts it short after that many. */
 export default function Words({
@@ -10,7 +14,7 @@ export default function Words({
   style,
   ...rest
 }) {
-  return <Text numberOfLines={lines} style={[styles[size], styles[weight], { color }, style]} {...rest} />;
+  return <Text numberOfLines={lines} style={[styles[size], styles[weight], inked(color), style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useMemo, useState } from "react";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { findDebts, inReviewOrder } from "../../../../rules/debts/debtLists";
 import { stepGaps } from "../../../../rules/workflow/progress";
 import { stepNamed } from "../../../../rules/workflow/steps";
 import { sizes } from "../../constants/theme";
+import { useRowsInView } from "../../hooks/useLayout";
 import { useWorkspace } from "../../hooks/useSession";
+import { sharedWork } from "../../utils/sharedWork";
 import EmptyState from "../common/EmptyState";
 import SearchBox from "../common/SearchBox";
 import Section from "../common/Section";
@@ -14,19 +16,21 @@ import DebtRow from "./DebtRow";
 import DebtSummary from "./DebtSummary";
 
 const WORTH_SEARCHING = 6;
+const forReview = sharedWork(inReviewOrder);
 
 /** The Debts step: the case's debts by class, largest first. */
-export default function DebtList({ workflow }) {
+export default memo(function DebtList({ workflow }) {
   const navigation = useNavigation();
   const { readOnly } = useWorkspace();
   const [query, setQuery] = useState("");
   const shownQuery = useDeferredValue(query);
-  const ordered = useMemo(() => inReviewOrder(workflow.debts), [workflow.debts]);
+  const ordered = forReview(workflow.debts);
   const found = useMemo(() => findDebts(ordered, shownQuery), [ordered, shownQuery]);
   const gaps = useMemo(
     () => (workflow.reviewedSteps.includes("debts") ? stepGaps(stepNamed("debts"), workflow) : []),
     [workflow],
   );
+  const rowsInView = useRowsInView({ rowHeight: 66, otherHeight: 500 });
   const add = !readOnly && {
     label: "Add creditor",
     onPress: () => navigation.navigate("NewDebt", { caseId: workflow.caseRecord.id }),
@@ -49,6 +53,7 @@ export default function DebtList({ workflow }) {
       renderItem={({ item, index }) => (
         <DebtRow debt={item} workflow={workflow} isFirst={index === 0} isLast={index === found.length - 1} />
       )}
+      initialNumToRender={rowsInView}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
@@ -77,7 +82,7 @@ export default function DebtList({ workflow }) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { width: "100%", maxWidth: sizes.form, alignSelf: "center", padding: sizes.page },

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { debtKind } from "../../../../rules/debts/debtKind";
 import { displayValue } from "../../../../rules/fields/valueKinds";
 import { inSentence, listInWords } from "../../../../rules/text";
@@ -11,6 +11,7 @@ import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { dotted } from "../../utils/when";
 import Divider from "../common/Divider";
 import ListRow from "../common/ListRow";
+import { Box } from "../common/primitives";
 import RowFigure from "../workflow/RowFigure";
 import { assetIcon } from "../workflow/rowLooks";
 import { debtClassLooks } from "./debtClassLooks";
@@ -29,7 +30,7 @@ function DebtRow({ debt, workflow, isFirst, isLast }) {
   const asset = workflow.assets[debt.collateralId];
   const gaps = debtGaps(debt, workflow);
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <Box style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <ListRow
         icon={hasRoom && (asset ? assetIcon(asset) : icon)}
         tone={gaps.length ? "amber" : "blue"}
@@ -39,7 +40,7 @@ function DebtRow({ debt, workflow, isFirst, isLast }) {
         onPress={() => navigation.navigate("EditDebt", { caseId: debt.caseId, recordId: debt.id })}
       />
       {!isLast && <Divider />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { countOf } from "../../../../rules/text";
 import { debtTotals } from "../../../../rules/workflow/totals";
 import { colors } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import Figures from "../workflow/Figures";
 import TotalPanel from "../workflow/TotalPanel";
 import { debtClassLooks } from "./debtClassLooks";
@@ -12,16 +13,16 @@ export default function DebtSummary({ workflow, children }) {
   const shares = Object.entries(debtClassLooks).map(([name, look]) => ({ ...look, cents: totals[name] }));
   return (
     <TotalPanel label={countOf(workflow.debts.length, "creditor")} cents={totals.total}>
-      <View aria-hidden style={[styles.bar, !totals.total && styles.emptyBar]}>
+      <Box aria-hidden style={[styles.bar, !totals.total && styles.emptyBar]}>
         {shares
           .filter(({ cents }) => cents > 0)
           .map(({ label, cents, color }) => (
-            <View
+            <Box
               key={label}
               style={[styles.share, { flexGrow: (100 * cents) / totals.total, backgroundColor: color }]}
             />
           ))}
-      </View>
+      </Box>
       <Figures figures={shares} />
       {children}
     </TotalPanel>

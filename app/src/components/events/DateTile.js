@@ -1,20 +1,20 @@
-import moment from "moment";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { monthOf } from "../../../../rules/dates";
 import { tones } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import Words from "../common/Words";
 
 export default function DateTile({ date, tone }) {
   const { text, ground } = tones[tone];
-  const [, month, day] = date.split("-").map(Number);
   return (
-    <View style={[styles.tile, { backgroundColor: ground }]}>
+    <Box style={[styles.tile, { backgroundColor: ground }]}>
       <Words size="tiny" weight="bold" color={text} style={styles.month}>
-        {moment.monthsShort(month - 1)}
+        {monthOf(date).slice(0, 3)}
       </Words>
       <Words size="title" weight="bold" color={text} style={styles.day}>
-        {day}
+        {Number(date.slice(8))}
       </Words>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { placeOf } from "../../../../rules/calendar/agenda";
 import { eventLooks, toneOfEvent } from "../../constants/eventLooks";
 import { colors } from "../../constants/theme";
@@ -11,6 +11,7 @@ import { eventLine } from "../../utils/eventWords";
 import { dotted } from "../../utils/when";
 import IconTile from "../common/IconTile";
 import Pill from "../common/Pill";
+import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
 import WaitingPill from "../sync/WaitingPill";
@@ -29,7 +30,7 @@ export default memo(function EventRow({ event, underItsDay = false, explains = f
       ) : (
         <DateTile date={placeOf(event).firstDay} tone={tone} />
       )}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Words weight="semibold" lines={2} color={tone === "grey" ? colors.muted : colors.ink}>
           {event.title}
         </Words>
@@ -42,11 +43,11 @@ export default memo(function EventRow({ event, underItsDay = false, explains = f
           </Words>
         )}
         {event.needsReview && (
-          <View style={[styles.extra, styles.mark]}>
+          <Box style={[styles.extra, styles.mark]}>
             <Pill label="Needs review" icon="warning-outline" tone="amber" />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <WaitingPill kind="event" id={event.id} />
     </Tappable>
   );

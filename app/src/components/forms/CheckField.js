@@ -1,8 +1,9 @@
 import { Checkbox } from "expo-checkbox";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import { useFocusableFrame } from "../../hooks/useFocusableFrame";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Words from "../common/Words";
 import CheckTarget from "./CheckTarget";
 import FieldFrame from "./FieldFrame";
@@ -36,8 +37,8 @@ export default function CheckField({
           color={value ? colors.brand : colors.fieldEdge}
           style={styles.box}
         />
-        <View style={layout.fill}>{children ?? <Words weight="semibold">{label}</Words>}</View>
-        {badge && <View aria-hidden>{badge}</View>}
+        <Box style={layout.fill}>{children ?? <Words weight="semibold">{label}</Words>}</Box>
+        {badge && <Box aria-hidden>{badge}</Box>}
       </CheckTarget>
     </FieldFrame>
   );

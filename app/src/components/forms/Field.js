@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { Platform } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
@@ -50,6 +51,6 @@ function ConditionalField({ form, name, ...rest }) {
 }
 
 /** One described field of a form (see useFieldForm), shown only while it applies. Other props go to its control. */
-export default function Field(props) {
+export default memo(function Field(props) {
   return props.form.fields[props.name].when ? <ConditionalField {...props} /> : <AskedField {...props} />;
-}
+});

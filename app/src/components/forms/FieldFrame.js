@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
 import IconLine from "../common/IconLine";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 
 /** A label above a control, and its error or hint below. The control carries the label as its own name. */
 export default function FieldFrame({ ref, label, required, error, hint, badge, style, children }) {
   return (
-    <View ref={ref} style={[styles.field, style]}>
+    <Box ref={ref} style={[styles.field, style]}>
       {label && (
         <Row apart gap={2}>
           <Words aria-hidden size="small" weight="semibold" style={layout.shrink}>
@@ -19,14 +20,14 @@ export default function FieldFrame({ ref, label, required, error, hint, badge, s
               </Words>
             )}
           </Words>
-          {badge && <View style={styles.badge}>{badge}</View>}
+          {badge && <Box style={styles.badge}>{badge}</Box>}
         </Row>
       )}
       {children}
       {error ? (
-        <View role="alert">
+        <Box role="alert">
           <IconLine icon="alert-circle" text={error} color={colors.error} lines={0} />
-        </View>
+        </Box>
       ) : (
         Boolean(hint) && (
           <Words size="small" color={colors.muted}>
@@ -34,7 +35,7 @@ export default function FieldFrame({ ref, label, required, error, hint, badge, s
           </Words>
         )
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
 import { labelFor } from "../../../../rules/fields/fieldWords";
 import { colors, sizes } from "../../constants/theme";
 import { fieldsWithin, useFormValue } from "../../hooks/useFieldForm";
+import { Box } from "../common/primitives";
+import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";
 import { AskedField } from "./Field";
 import RowsField from "./RowsField";
@@ -32,12 +34,12 @@ function NestedFields({ form, name, field, title }) {
     );
   if (label === title) return content;
   return (
-    <View role="group" aria-label={label} style={[styles.nested, field.kind === "group" && styles.group]}>
+    <Box role="group" aria-label={label} style={[styles.nested, field.kind === "group" && styles.group]}>
       <Words aria-hidden weight="bold" color={colors.deep}>
         {label}
       </Words>
       {content}
-    </View>
+    </Box>
   );
 }
 
@@ -45,21 +47,23 @@ function NestedFields({ form, name, field, title }) {
 export default function FieldList({ form, names, within, title }) {
   const fields = fieldsWithin(form, within);
   return (
-    <View style={styles.list}>
-      {names.map((key) => {
-        const field = fields[key];
-        const name = within ? `${within}.${key}` : key;
-        return (
-          <View key={key} style={field.short && !form.context.forClient ? styles.short : styles.whole}>
-            {field.fields ? (
-              <NestedFields form={form} name={name} field={field} title={title} />
-            ) : (
-              <AskedField form={form} name={name} />
-            )}
-          </View>
-        );
-      })}
-    </View>
+    <Box style={styles.list}>
+      <TopFirst first={6}>
+        {names.map((key) => {
+          const field = fields[key];
+          const name = within ? `${within}.${key}` : key;
+          return (
+            <Box key={key} style={field.short && !form.context.forClient ? styles.short : styles.whole}>
+              {field.fields ? (
+                <NestedFields form={form} name={name} field={field} title={title} />
+              ) : (
+                <AskedField form={form} name={name} />
+              )}
+            </Box>
+          );
+        })}
+      </TopFirst>
+    </Box>
   );
 }
 

@@ -1,21 +1,20 @@
-import { memo, useDeferredValue } from "react";
-import { View } from "react-native";
+import { memo } from "react";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Section from "../common/Section";
+import TopFirst from "../common/TopFirst";
 import FieldList, { useAskedNames } from "./FieldList";
-
-const PARTS_IN_FIRST_PAINT = 2;
 
 const Part = memo(function Part({ form, part, joinedNames }) {
   const title = form.context.forClient ? part.ask : part.title;
   return (
-    <View role="group" aria-label={title}>
+    <Box role="group" aria-label={title}>
       <Section title={title}>
         <Panel>
           <FieldList form={form} names={joinedNames.split(",")} title={title} />
         </Panel>
       </Section>
-    </View>
+    </Box>
   );
 });
 
@@ -26,10 +25,13 @@ const Part = memo(function Part({ form, part, joinedNames }) {
  */
 export default function FieldParts({ form, parts }) {
   const asked = useAskedNames(form, Object.keys(form.fields));
-  const drawn = useDeferredValue(parts.length, PARTS_IN_FIRST_PAINT);
-  return parts
+  const cards = parts
     .map((part) => ({ part, joinedNames: asked.filter((name) => name in part.fields).join() }))
     .filter(({ joinedNames }) => joinedNames)
-    .slice(0, drawn)
     .map((props) => <Part key={props.part.title} form={form} {...props} />);
+  return (
+    <TopFirst first={1} firstOnPhone={2}>
+      {cards}
+    </TopFirst>
+  );
 }

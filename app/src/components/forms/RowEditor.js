@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { checkFields } from "../../../../rules/fields/checkFields";
 import { rowTitle } from "../../../../rules/fields/fieldWords";
 import { isEmpty, sameValue } from "../../../../rules/patches";
@@ -10,6 +10,7 @@ import { confirmAction } from "../../services/questions";
 import ActionButton from "../common/ActionButton";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import TextLink from "../common/TextLink";
 
@@ -53,7 +54,7 @@ export default function RowEditor({ form, name, field, isNew, children }) {
   }
 
   return (
-    <View role="group" aria-label={title} style={[styles.row, isOpen && styles.open]}>
+    <Box role="group" aria-label={title} style={[styles.row, isOpen && styles.open]}>
       <ListRow
         title={title}
         subtitle={subtitle}
@@ -74,7 +75,7 @@ export default function RowEditor({ form, name, field, isNew, children }) {
           <ActionButton label="Done" variant="secondary" onPress={close} style={styles.done} />
         </Row>
       )}
-    </View>
+    </Box>
   );
 }
 

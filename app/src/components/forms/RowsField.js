@@ -1,10 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { withoutNulls } from "../../../../rules/fields/fieldTree";
 import { colors } from "../../constants/theme";
 import { toTyped } from "../../utils/typedValues";
+import { Box } from "../common/primitives";
 import TextLink from "../common/TextLink";
 import Words from "../common/Words";
 import RowEditor from "./RowEditor";
@@ -25,7 +26,7 @@ export default function RowsField({ form, name, field, RowFields }) {
   }
 
   return (
-    <View style={styles.rows}>
+    <Box style={styles.rows}>
       {ids.map((id) => (
         <RowEditor key={id} form={form} name={`${name}.${id}`} field={field} isNew={id === addedId}>
           <RowFields form={form} name={`${name}.${id}`} />
@@ -40,7 +41,7 @@ export default function RowsField({ form, name, field, RowFields }) {
       ) : (
         <TextLink label={`Add ${field.noun}`} icon="add-circle-outline" onPress={add} style={styles.add} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,13 @@
-import { useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { sizes } from "../../constants/theme";
+import { useStore } from "../../utils/store";
 import ActionButton from "../common/ActionButton";
 import Row from "../common/Row";
 import FormFailure from "./FormFailure";
 
 /** A form's main button, under the reason why its last try failed. `otherAction` is a lesser button beside it. */
 export default function SubmitButton({ form, otherAction, ...button }) {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const isSubmitting = useStore(form.busy);
   return (
     <View style={styles.stack}>
       <FormFailure form={form} />

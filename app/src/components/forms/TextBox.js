@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 import { colors, typefaces } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import { controlStyles } from "./controlStyles";
 
 export default function TextBox({
@@ -19,7 +20,7 @@ export default function TextBox({
     listener?.();
   };
   return (
-    <View
+    <Box
       style={[
         controlStyles.box,
         boxStyle,
@@ -38,7 +39,7 @@ export default function TextBox({
         {...rest}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }
 

@@ -46,6 +46,7 @@ function RecentTiles({ ids }) {
       key={ids[0]}
       horizontal
       data={ids}
+      initialNumToRender={3}
       keyExtractor={String}
       renderItem={({ item }) => <CaseTile caseId={item} style={{ width }} />}
       showsHorizontalScrollIndicator={false}

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { formatMoney } from "../../../../rules/money";
 import { colors } from "../../constants/theme";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 
@@ -9,9 +10,9 @@ export default function Figures({ figures }) {
   return (
     <Row apart wrap style={styles.figures}>
       {figures.map(({ label, cents, color }) => (
-        <View key={label} accessible role="group" aria-label={`${label} ${formatMoney(cents)}`}>
+        <Box key={label} accessible role="group" aria-label={`${label} ${formatMoney(cents)}`}>
           <Row gap={5}>
-            {color && <View style={[styles.dot, { backgroundColor: color }]} />}
+            {color && <Box style={[styles.dot, { backgroundColor: color }]} />}
             <Words size="tiny" color={colors.muted}>
               {label}
             </Words>
@@ -19,7 +20,7 @@ export default function Figures({ figures }) {
           <Words weight="semibold" color={cents < 0 ? colors.error : colors.ink}>
             {formatMoney(cents)}
           </Words>
-        </View>
+        </Box>
       ))}
     </Row>
   );

@@ -1,15 +1,16 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { formatMoney } from "../../../../rules/money";
+import { Box } from "../common/primitives";
 import Words from "../common/Words";
 import WaitingPill from "../sync/WaitingPill";
 
 /** The end of a listed asset, job or debt: its amount, if it has one, and whether it is waiting to be sent. */
 export default function RowFigure({ cents, ...place }) {
   return (
-    <View style={styles.figure}>
+    <Box style={styles.figure}>
       {cents !== undefined && <Words weight="semibold">{formatMoney(cents)}</Words>}
       <WaitingPill {...place} />
-    </View>
+    </Box>
   );
 }
 

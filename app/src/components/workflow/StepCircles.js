@@ -1,9 +1,10 @@
-import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { unfinishedSteps } from "../../../../rules/workflow/progress";
 import { steps } from "../../../../rules/workflow/steps";
 import { colors, sizes, tones } from "../../constants/theme";
 import Icon from "../common/Icon";
+import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
 
@@ -18,7 +19,7 @@ const looks = {
 };
 
 /** The five steps, joined by lines. Each shows whether it is complete, and leads to its form. */
-export default function StepCircles({ workflow, current, onChoose }) {
+export default memo(function StepCircles({ workflow, current, onChoose }) {
   const unfinished = useMemo(() => unfinishedSteps(workflow), [workflow]);
   function lookOf(step) {
     if (!unfinished.includes(step)) return looks.complete;
@@ -26,8 +27,8 @@ export default function StepCircles({ workflow, current, onChoose }) {
   }
 
   return (
-    <View style={styles.strip}>
-      <View role="tablist" aria-label="Workflow steps" style={styles.steps}>
+    <Box style={styles.strip}>
+      <Box role="tablist" aria-label="Workflow steps" style={styles.steps}>
         {steps.map((step, place) => {
           const isCurrent = step === current;
           const look = lookOf(step);
@@ -42,11 +43,11 @@ export default function StepCircles({ workflow, current, onChoose }) {
               style={styles.step}
             >
               {place < steps.length - 1 && (
-                <View style={[styles.line, look === looks.complete && styles.litLine]} />
+                <Box style={[styles.line, look === looks.complete && styles.litLine]} />
               )}
-              <View style={[styles.circle, { backgroundColor: ground }, isCurrent && styles.current]}>
+              <Box style={[styles.circle, { backgroundColor: ground }, isCurrent && styles.current]}>
                 <Icon name={look.icon ?? stepIcons[step.name]} size={17} color={text} />
-              </View>
+              </Box>
               <Words
                 size="tiny"
                 lines={1}
@@ -59,10 +60,10 @@ export default function StepCircles({ workflow, current, onChoose }) {
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.line },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { stepGaps } from "../../../../rules/workflow/progress";
 import { useWorkspace } from "../../hooks/useSession";
 import { showSsn } from "../../services/api/workflowCalls";
@@ -21,7 +22,7 @@ const summaries = {
 };
 
 /** A step's form as staff see it: under what it adds up to, and with each unsent value marked. */
-export default function StepFields({ form, step }) {
+export default memo(function StepFields({ form, step }) {
   const workspace = useWorkspace();
   const workflow = form.context;
   const Summary = summaries[step.name];
@@ -49,4 +50,4 @@ export default function StepFields({ form, step }) {
       <FieldParts form={{ ...form, propsFor, rowLook }} parts={step.parts} />
     </>
   );
-}
+});

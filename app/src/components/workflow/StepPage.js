@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { steps } from "../../../../rules/workflow/steps";
 import { useSectionForm } from "../../hooks/useSectionForm";
 import CasePage from "../cases/CasePage";
@@ -10,18 +12,18 @@ import StepCircles from "./StepCircles";
 import StepFields from "./StepFields";
 
 /** One step of the workflow, between its circles and its Back and Next. Any way out of it saves it first. */
-export default function StepPage({ step, workflow }) {
+export default memo(function StepPage({ step, workflow }) {
   const navigation = useNavigation();
   const form = useSectionForm(step, workflow);
   const place = steps.indexOf(step);
   const [previous, next] = [steps[place - 1], steps[place + 1]];
   const listsDebts = step.name === "debts";
 
-  async function leaveFor(target, marks) {
+  const leaveFor = useLatestCallback(async (target, marks) => {
     if (!(await form.settle(marks))) return;
     if (target) navigation.setParams({ step: target.name });
     else navigation.navigate("Overview");
-  }
+  });
 
   return (
     <CasePage
@@ -46,7 +48,7 @@ export default function StepPage({ step, workflow }) {
       {listsDebts ? <DebtList workflow={workflow} /> : <StepFields form={form} step={step} />}
     </CasePage>
   );
-}
+});
 
 const styles = StyleSheet.create({
   next: { minWidth: 150 },

@@ -1,0 +1,49 @@
+import { Children, startTransition, useLayoutEffect, useRef, useState } from "react";
+import { afterPaint } from "../../services/afterPaint";
+import { createSignal } from "../../sync/signal";
+
+// A browser can measure before it paints, so here children are added until they reach the fold.
+
+const ROOM = { height: "100vh", width: "100%", flexShrink: 0 };
+const grew = createSignal();
+
+function isInView(room) {
+  // Whatever holds the room and is shorter than it must be what scrolls.
+  let scroller = room;
+  while (scroller.parentElement && scroller.offsetHeight >= room.offsetHeight)
+    scroller = scroller.parentElement;
+  return room.getBoundingClientRect().top < scroller.getBoundingClientRect().bottom;
+}
+
+/** Holds the place of the children to come, which keeps whatever follows them below the fold. */
+function Rest({ onInView, onPainted }) {
+  const room = useRef();
+  useLayoutEffect(() => {
+    const look = () => isInView(room.current) && onInView();
+    look();
+    afterPaint().then(onPainted);
+    return grew.listen(look);
+  });
+  return <div ref={room} style={ROOM} />;
+}
+
+export default function TopFirst({ first, children }) {
+  const all = Children.toArray(children);
+  const [count, setCount] = useState(all.length > first ? first : Infinity);
+  const isWhole = count >= all.length;
+  const wasWhole = useRef(isWhole);
+
+  useLayoutEffect(() => {
+    if (isWhole && !wasWhole.current) grew.emit();
+  }, [isWhole]);
+
+  if (isWhole) return all;
+  return [
+    ...all.slice(0, count),
+    <Rest
+      key="rest"
+      onInView={() => setCount((drawn) => Math.max(drawn, count + Math.ceil(count / 2)))}
+      onPainted={() => startTransition(() => setCount(Infinity))}
+    />,
+  ];
+}

@@ -1,0 +1,67 @@
+/* React Native's defaults for primitives.web.js. :where() lets every style of a component win over them. */
+
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.box, .text, .glyph) {
+  box-sizing: border-box;
+  border: 0 solid;
+}
+
+:where(.press-target) {
+  position: relative;
+  z-index: 0;
+  margin: 0;
+  padding: 0;
+  appearance: none;
+  background: none;
+  text-align: start;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
+:where(.press-target:active) {
+  opacity: 0.7;
+}
+
+:where(.press-target:disabled) {
+  cursor: default;
+}
+
+:where(.text) {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.one-line, .few-lines) {
+  min-width: 0;
+  max-width: 100%;
+  overflow: clip;
+  text-overflow: ellipsis;
+}
+
+:where(.one-line) {
+  white-space: nowrap;
+}
+
+:where(.few-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+}
+
+:where(.text > .text) {
+  white-space: inherit;
+}
+
+:where(.glyph) {
+  font-family: Ionicons;
+  -webkit-user-select: none;
+  user-select: none;
+}

@@ -176,8 +176,8 @@ test("a viewed document opens and is shared offline, and sign-out wipes it", asy
 });
 
 test("Android hands a PDF to the device's reader", async () => {
-  await openDocuments((staff, path) => staff.post(path, fileForm(staff, PDF, { name: "Deed" })));
   const system = jest.replaceProperty(Platform, "OS", "android");
+  await openDocuments((staff, path) => staff.post(path, fileForm(staff, PDF, { name: "Deed" })));
   await press("Deed");
   await press("Open PDF");
   system.restore();

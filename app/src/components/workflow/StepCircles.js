@@ -1,9 +1,10 @@
-import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { unfinishedSteps } from "../../../../rules/workflow/progress";
 import { steps } from "../../../../rules/workflow/steps";
 import { colors, sizes, tones } from "../../constants/theme";
 import Icon from "../common/Icon";
+import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
 
@@ -18,19 +19,19 @@ const looks = {
 };
 
 /** The five steps, joined by lines. Each shows whether it is complete, and leads to its form. */
-export default function StepCircles({ workflow, ...choice }) {
+export default memo(function StepCircles({ workflow, ...choice }) {
   const unfinished = useMemo(() => unfinishedSteps(workflow), [workflow]);
   function standingOf(step) {
     if (!unfinished.includes(step)) return "complete";
     return workflow.reviewedSteps.includes(step.name) ? "lacking" : "ahead";
   }
   return <StepStrip label="Workflow steps" steps={steps} standingOf={standingOf} {...choice} />;
-}
+});
 
 export function StepStrip({ label, steps, standingOf, current, onChoose }) {
   return (
-    <View style={styles.strip}>
-      <View role="tablist" aria-label={label} style={styles.steps}>
+    <Box style={styles.strip}>
+      <Box role="tablist" aria-label={label} style={styles.steps}>
         {steps.map((step, place) => {
           const isCurrent = step === current;
           const look = looks[standingOf(step)];
@@ -45,11 +46,11 @@ export function StepStrip({ label, steps, standingOf, current, onChoose }) {
               style={styles.step}
             >
               {place < steps.length - 1 && (
-                <View style={[styles.line, look === looks.complete && styles.litLine]} />
+                <Box style={[styles.line, look === looks.complete && styles.litLine]} />
               )}
-              <View style={[styles.circle, { backgroundColor: ground }, isCurrent && styles.current]}>
+              <Box style={[styles.circle, { backgroundColor: ground }, isCurrent && styles.current]}>
                 <Icon name={look.icon ?? stepIcons[step.name]} size={17} color={text} />
-              </View>
+              </Box>
               <Words
                 size="tiny"
                 lines={1}
@@ -62,8 +63,8 @@ export function StepStrip({ label, steps, standingOf, current, onChoose }) {
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,3 +1,4 @@
+import { eventPageRead, monthSpan } from "../../app/src/sync/reads/eventReads.js";
 import { sectionId } from "../../rules/workflow/sectionKind.js";
 import { aCase } from "../../server/test/testServer.js";
 
@@ -36,3 +37,6 @@ export const editKinds = [
   },
   { kind: "task", paths: [["title"]], newValues: (caseId) => ({ caseId, title: "Review" }), canDelete: true },
 ];
+
+/** The month of the calendar that holds those events. */
+export const calendarRead = eventPageRead(monthSpan("2027-01"));

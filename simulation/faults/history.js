@@ -5,7 +5,7 @@ import { createDevice } from "../rig/device.js";
 import { createVirtualClock } from "../rig/virtualClock.js";
 import { createDiary } from "./diary.js";
 import { createDice } from "./dice.js";
-import { editKinds } from "./editKinds.js";
+import { calendarRead, editKinds } from "./editKinds.js";
 import { caseIdsOn, recordsOn, recordsShownBy, writesIn } from "./evidence.js";
 import { judge } from "./judge.js";
 import { createMischief } from "./mischief.js";
@@ -63,7 +63,7 @@ export async function playHistory(server, seed, { without } = {}) {
       for (const person of people) person.decide();
       await clock.pass(20_000);
       if (!devices.every(isUpToDate)) continue;
-      await refreshAll([casePageRead({}), ...(await caseIdsOn(observer)).map(dashboardRead)]);
+      await refreshAll([casePageRead({}), calendarRead, ...(await caseIdsOn(observer)).map(dashboardRead)]);
       if (devices.every(isUpToDate)) return true;
     }
     return false;

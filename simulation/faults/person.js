@@ -4,6 +4,7 @@ import { casePageRead, dashboardRead } from "../../app/src/sync/reads/caseReads.
 import { applyPatch, patchOf, valueAt } from "../../rules/patches.js";
 import { recordKinds } from "../../rules/records/recordKinds.js";
 import { marksIn } from "./diary.js";
+import { calendarRead } from "./editKinds.js";
 
 const isStorageFull = (error) => /quota|closed/.test((error.cause ?? error).message);
 
@@ -21,8 +22,7 @@ export function createPerson({ device, dice, diary, editKinds }) {
     const caseId = anyCase(workspace);
     if (!caseId) return undefined;
     // Screens show an unsaved step as blank only once the whole case is on the device.
-    if (row.idsIn && workspace.isOnServer(caseId) && !workspace.summaryOf(dashboardRead(caseId)))
-      return undefined;
+    if (row.idsIn && !workspace.isWhole(caseId)) return undefined;
     const records = row.idsIn?.(caseId).map((id) => workspace.get(row.kind, id));
     const opened = dice.pick(records ?? workspace.list(row.kind, caseId));
     if (!opened) return undefined;
@@ -97,7 +97,8 @@ export function createPerson({ device, dice, diary, editKinds }) {
 
   function look(workspace) {
     const caseId = anyCase(workspace);
-    const read = caseId && dice.chance(0.75) ? dashboardRead(caseId) : casePageRead({});
+    const read =
+      caseId && dice.chance(0.75) ? dashboardRead(caseId) : dice.pick([casePageRead({}), calendarRead]);
     workspace.markUsed(read);
     workspace.refresh(read, { afresh: dice.chance(0.3) });
   }

@@ -136,3 +136,26 @@ test("a closed workspace stores nothing more, so a wipe leaves nothing behind", 
   await clock.pass(MINUTE);
   assert.deepEqual(phone.disk.keys(), []);
 });
+
+test("D1: a case that had no room for a new record does not pass for whole after a restart", async () => {
+  const { phone, clock, ...office } = await openOffice();
+  await office.colleague.post("/notes", { caseId: office.caseId, text: "Bring the pay stubs." });
+  phone.disk.quota = phone.disk.size();
+  await office.refresh();
+  await clock.pass(1000);
+  assert.equal(phone.workspace.isWhole(office.caseId), true);
+
+  await phone.start();
+  assert.equal(phone.workspace.isWhole(office.caseId), false);
+});
+
+test("a case made on this device stays whole when the connection drops just after it is sent", async () => {
+  const { phone, clock, ...office } = await openOffice();
+  const { id } = await phone.workspace.create("case", phone.workspace.newId(), office.shownCase());
+  await clock.pass(1000);
+  await office.networkTurns("dropsRequests");
+
+  await phone.start();
+  assert.equal(phone.workspace.isOnServer(id), true);
+  assert.equal(phone.workspace.isWhole(id), true);
+});

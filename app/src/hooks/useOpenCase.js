@@ -12,6 +12,5 @@ export const useOpenCase = () => use(OpenCaseContext);
 export function useCaseDashboard() {
   const { id } = useOpenCase();
   const state = useReadState(dashboardRead(id));
-  const wasMadeHere = useSynced((workspace) => !workspace.isOnServer(id));
-  return { ...state, isWhole: wasMadeHere || Boolean(state.summary) };
+  return { ...state, isWhole: useSynced((workspace) => workspace.isWhole(id)) };
 }

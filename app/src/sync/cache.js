@@ -1,7 +1,6 @@
 import { isMap } from "../../../rules/patches.js";
+import { SUMMARY } from "./shelf.js";
 import { recordKey, syncedKinds } from "./syncedKinds.js";
-
-const SUMMARY = "summary";
 
 const placeOf = (kind, record) => [syncedKinds[kind].groupOf(record), recordKey(kind, record.id)];
 
@@ -85,8 +84,7 @@ export function createCache({ shelf, onChange }) {
       const isNews = JSON.stringify(summaries.get(key)?.value) !== JSON.stringify(value);
       if (isNews) summaries.set(key, { group, value });
       const name = `${SUMMARY}/${key}`;
-      if (group && (isNews || !shelf.has(group, name)))
-        shelf.put(group, name, value, { onlyIfWhole: true }).then(() => onChange());
+      if (group && (isNews || !shelf.has(group, name))) shelf.put(group, name, value).then(() => onChange());
       onChange();
     },
 

@@ -7,6 +7,10 @@ const CACHE_BUDGET = 2_500_000;
 const KEY_PREFIX_SIZE = 150;
 const LAST_USE = "used";
 
+/** A summary vouches that its group is whole, so it is stored only while that is so. */
+export const SUMMARY = "summary";
+const isSummary = (name) => name.startsWith(`${SUMMARY}/`);
+
 /**
  * The cache's copy in storage. Values are kept in groups (a case with its records), and the least recently used
  * group goes first. `neededGroups()` names those that a waiting edit needs.
@@ -30,13 +34,21 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
     else sizes.delete(name);
   }
 
-  async function evict(group) {
-    // Last in, first out, so that a group that is half removed no longer claims to be whole.
-    const names = [...group.sizes.keys()].reverse();
-    group.isPartial = true;
+  async function takeFrom(group, isTaken) {
+    const names = [...group.sizes.keys()].filter(isTaken);
     for (const name of names) account(group, name);
-    onEvict(group.name);
     await storage.remove(names.map((name) => `${group.name}/${name}`));
+  }
+
+  function markPartial(group) {
+    group.isPartial = true;
+    onEvict(group.name);
+    return takeFrom(group, isSummary);
+  }
+
+  async function evict(group) {
+    await markPartial(group);
+    await takeFrom(group, () => true);
   }
 
   /** Frees a tenth of the budget if it can, and tells whether it freed anything. */
@@ -77,12 +89,13 @@ export function createShelf({ storage, neededGroups, onEvict, budget = CACHE_BUD
   const has = (groupName, name) => groups.get(groupName)?.sizes.has(name) ?? false;
 
   /** A value that does not fit stays in memory only, and its group then counts as partial. */
-  const put = (groupName, name, value, { onlyIfWhole = false } = {}) =>
+  const put = (groupName, name, value) =>
     inTurn(async () => {
       if (isClosed) return;
-      if (groupNamed(groupName).isPartial && (onlyIfWhole || !has(groupName, name))) return;
-      await write(groupName, name, value).catch(() => (groupNamed(groupName).isPartial = true));
-    });
+      if (groupNamed(groupName).isPartial && (isSummary(name) || !has(groupName, name))) return;
+      const isRecord = !isSummary(name) && name !== LAST_USE;
+      await write(groupName, name, value).catch(() => isRecord && markPartial(groupNamed(groupName)));
+    }).catch(() => {});
 
   const remove = (groupName, name) =>
     inTurn(async () => {

@@ -6,6 +6,7 @@ import { createDrafts } from "./drafts.js";
 import { createEditor } from "./editor.js";
 import { createOutbox } from "./outbox.js";
 import { createReader } from "./reader.js";
+import { dashboardRead } from "./reads/caseReads.js";
 import { createRecentCases } from "./recentCases.js";
 import { createSender } from "./sender.js";
 import { createShelf } from "./shelf.js";
@@ -18,6 +19,8 @@ import { createViews } from "./views.js";
 // Background work tells screens and other tabs in bursts, so that a long queue does not redraw for every entry.
 const REDRAW_DELAY = 40;
 const CATCH_UP_DELAY = 150;
+
+const madeHereMark = (caseId) => ({ key: `made-here/${caseId}`, group: caseId });
 
 /**
  * One user's data on one device: the cache, the outbox and the sender, wired together. It has no React in it.
@@ -68,6 +71,8 @@ export async function openWorkspace({
     const { kind, id, caseId, record } = copy;
     reader.forgetEtags((read) => !read.caseId || read.caseId === caseId);
     await (record ? cache.put(kind, record) : cache.drop(kind, id));
+    // A case that was made here stays whole on reaching the server, even if the connection then drops.
+    if (kind === "case" && !isOnServer(id)) cache.putSummary(madeHereMark(id), {});
     accepted.emit(copy);
   }
 
@@ -127,6 +132,10 @@ export async function openWorkspace({
     errorOf: reader.errorOf,
     isStored: cache.isStored,
     isOnServer,
+    /** Whether all of a case's records are on this device. */
+    isWhole: (caseId) =>
+      !isOnServer(caseId) ||
+      [dashboardRead(caseId), madeHereMark(caseId)].some(({ key }) => cache.summary(key)),
     forget: cache.drop,
     markUsed: ({ group }) => group && shelf.use(group),
     refresh: async (read, options) =>

@@ -10,15 +10,15 @@ import { invitationRoute } from "./firms/invitationRoute.js";
 import { formFeature } from "./forms/formFeature.js";
 import { historyFeature } from "./history/historyFeature.js";
 import { healthRoute } from "./http/healthRoute.js";
-import { intakeFeature } from "./intake/intakeFeature.js";
 import { importFeature } from "./imports/importFeature.js";
+import { intakeFeature } from "./intake/intakeFeature.js";
 import { integrationFeature } from "./integrations/integrationFeature.js";
 import { tidyJob } from "./jobs/tidyJob.js";
 import { mailJob } from "./mail/mailJob.js";
 import { noteFeature } from "./notes/noteFeature.js";
+import { packetFeature } from "./packets/packetFeature.js";
 import { practiceFeature } from "./practice/practiceFeature.js";
 import { processFeature } from "./processes/processFeature.js";
-import { packetFeature } from "./packets/packetFeature.js";
 import { taskFeature } from "./tasks/taskFeature.js";
 import { workflowFeature } from "./workflow/workflowFeature.js";
 

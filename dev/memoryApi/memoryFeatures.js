@@ -4,11 +4,11 @@ import { memoryCases } from "./memoryCases.js";
 import { memoryCredit } from "./memoryCredit.js";
 import { memoryDocuments } from "./memoryDocuments.js";
 import { memoryFiling } from "./memoryFiling.js";
+import { memoryImports } from "./memoryImports.js";
 import { memoryIntake } from "./memoryIntake.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
-import { memoryImports } from "./memoryImports.js";
-import { memoryProcesses } from "./memoryProcesses.js";
 import { memoryPackets } from "./memoryPackets.js";
+import { memoryProcesses } from "./memoryProcesses.js";
 import { memoryWorkflow } from "./memoryWorkflow.js";
 
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */

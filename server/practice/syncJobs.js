@@ -83,7 +83,13 @@ async function runSync({ source, cursor }, services) {
 }
 
 // With this policy a connection has at most one sync waiting. The schedule is what tries a failed one again.
-const syncJob = { name: "practice-sync", options: { policy: "short", retryLimit: 0 }, run: runSync };
+// One at a time, so that two runs for one connection never overlap.
+const syncJob = {
+  name: "practice-sync",
+  atOnce: 1,
+  options: { policy: "short", retryLimit: 0 },
+  run: runSync,
+};
 
 const enqueue = ({ db, jobs }, data, startAfter) =>
   jobs.enqueue(db, syncJob, data, {

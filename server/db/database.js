@@ -67,6 +67,18 @@ async function inTransaction(pool, work) {
   return result;
 }
 
+/** Runs `work` while no other server on this database runs its own. */
+async function inTurnAmongServers(pool, work) {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('quittance turn'))");
+    return await work();
+  } finally {
+    // Discarding the connection frees its lock.
+    client.release(true);
+  }
+}
+
 async function locateDatabase({ databaseUrl, dataDir }) {
   if (databaseUrl)
     return { poolOptions: { connectionString: databaseUrl, keepAlive: true, idleTimeoutMillis: 300_000 } };
@@ -109,5 +121,11 @@ export async function openDatabase(settings, log) {
     await close();
     throw error;
   });
-  return { ...queriesOn(pool), transaction: (work) => inTransaction(pool, work), close };
+  return {
+    ...queriesOn(pool),
+    transaction: (work) => inTransaction(pool, work),
+    // The embedded database has only one server.
+    inTurn: (work) => (settings.databaseUrl ? inTurnAmongServers(pool, work) : work()),
+    close,
+  };
 }

@@ -62,10 +62,12 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
 
   return {
     async start(jobs, services) {
-      await boss.start();
-      for (const job of jobs) {
-        await boss.createQueue(job.name, job.options);
-        if (isIdle) continue;
+      // pg-boss deadlocks when two servers create the same queue at once.
+      await db.inTurn(async () => {
+        await boss.start();
+        for (const job of jobs) await boss.createQueue(job.name, job.options);
+      });
+      for (const job of isIdle ? [] : jobs) {
         await serve(job, services);
         if (job.cron) await boss.schedule(job.name, job.cron);
       }

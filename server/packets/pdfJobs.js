@@ -10,6 +10,8 @@ import { createWorkerPool } from "../workers/workerPool.js";
 
 const inWorker = createWorkerPool(new URL("./packetWorker.js", import.meta.url), {
   threads: 2,
+  // Packets come in runs (make, correct, make again), and a thread takes a second to warm up.
+  idleSeconds: 120,
   heapMegabytes: 1024,
   youngMegabytes: 96,
 });

@@ -1,5 +1,3 @@
-const IDLE_MILLISECONDS = 5000;
-
 /**
  * Runs a module's default export on worker threads, so that CPU-heavy work holds up nobody's requests. Returns
  * `run(input)`. Threads start on demand and end when idle; work past `seconds` or `heapMegabytes` is ended and rejects.
@@ -7,7 +5,7 @@ const IDLE_MILLISECONDS = 5000;
  */
 export function createWorkerPool(
   moduleUrl,
-  { threads = 1, seconds = 50, heapMegabytes = 512, youngMegabytes = 4 } = {},
+  { threads = 1, seconds = 50, idleSeconds = 5, heapMegabytes = 512, youngMegabytes = 4 } = {},
 ) {
   let pool;
   return async (input) => {
@@ -16,7 +14,7 @@ export function createWorkerPool(
       filename: moduleUrl.href,
       minThreads: 0,
       maxThreads: threads,
-      idleTimeout: IDLE_MILLISECONDS,
+      idleTimeout: idleSeconds * 1000,
       resourceLimits: { maxOldGenerationSizeMb: heapMegabytes, maxYoungGenerationSizeMb: youngMegabytes },
     });
     return pool.run(input, { signal: AbortSignal.timeout(seconds * 1000) });

@@ -6,9 +6,6 @@ const ALSO_COMPILED = "p-limit|yocto-queue|@noble|uuid|csv-parse";
 const SCRIPTS = "\\.[jt]sx?$";
 const [compiler, options] = preset.transform[SCRIPTS];
 
-const SCRIPTS = "\\.[jt]sx?$";
-const [compiler, options] = preset.transform[SCRIPTS];
-
 export default {
   preset: "jest-expo",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],

@@ -32,4 +32,8 @@ test("a draft is generated on a phone, and offline the matrix can still be share
   expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe(
     "Acme Loans\n1 Main St\nPeoria, IL 61602\n",
   );
+
+  // Such a file can hold a full SSN, so none outlives the screen.
+  await press("Back");
+  await waitFor(() => expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false));
 });

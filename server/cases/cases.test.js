@@ -106,7 +106,7 @@ for (const count of [10, 20]) {
   });
 }
 
-test("a delete respects the version, leaves only the id behind, and a late create cannot undo it", async () => {
+test("a delete respects the version, leaves only the id and keyed hashes behind, and a late create cannot undo it", async () => {
   const { id } = await staff.post("/cases", aCase(), { "Idempotency-Key": randomUUID() });
   await staff.post("/notes", { caseId: id, text: "Private" }, { "Idempotency-Key": randomUUID() });
   await save(attorney, { id, version: 1 }, { debtorName: "Dana Renamed" });
@@ -116,10 +116,8 @@ test("a delete respects the version, leaves only the id behind, and a late creat
   for (const method of ["GET", "DELETE"]) await refused(staff.send(method, `/cases/${id}`), 404);
   await refused(staff.send("POST", "/cases", aCase({ id })), 422, "id_taken");
   const left = (await allRows(server.services.db)).filter(({ row }) => JSON.stringify(row).includes(id));
-  assert.deepEqual(
-    left.map(({ table }) => table),
-    ["deleted_cases"],
-  );
+  assert.deepEqual(new Set(left.map(({ table }) => table)), new Set(["deleted_cases", "deleted_case_marks"]));
+  assert.doesNotMatch(JSON.stringify(left), /Renamed|Whitfield|Private/i);
 });
 
 test("writes that race a case's deletion succeed or are refused, and none outlives it", async () => {

@@ -5,6 +5,7 @@ import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
 import FileViewer from "../../components/files/FileViewer";
 import ShareButtons from "../../components/files/ShareButtons";
+import { useLeavesNoFiles } from "../../hooks/useLeavesNoFiles";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useOpenedFile } from "../../hooks/useOpenedFile";
 
@@ -28,6 +29,7 @@ function describe({ file, templateId }) {
 
 /** A PDF that the server makes on request, and that this device does not keep. */
 export default function PacketFileScreen({ route }) {
+  useLeavesNoFiles();
   const { id: caseId, debtorName } = useOpenCase();
   const { title, ending, query, notice } = describe(route.params);
   const opened = useOpenedFile({

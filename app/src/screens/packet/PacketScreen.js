@@ -10,13 +10,16 @@ import PacketParts from "../../components/packet/PacketParts";
 import RequirementsPanel from "../../components/packet/RequirementsPanel";
 import SeparateFiles from "../../components/packet/SeparateFiles";
 import ToComplete from "../../components/packet/ToComplete";
+import UnsettledIntakeNotice from "../../components/packet/UnsettledIntakeNotice";
 import ConnectionNote from "../../components/sync/ConnectionNote";
 import NotLoaded from "../../components/sync/NotLoaded";
 import { useFilingPage } from "../../hooks/useFilingPage";
+import { useLeavesNoFiles } from "../../hooks/useLeavesNoFiles";
 import { useCaseDashboard } from "../../hooks/useOpenCase";
 import { usePacket, usePacketChoices } from "../../hooks/usePacket";
 
 export default function PacketScreen() {
+  useLeavesNoFiles();
   const dashboard = useCaseDashboard();
   const latest = usePacket();
   const choices = usePacketChoices(latest);
@@ -37,6 +40,7 @@ export default function PacketScreen() {
         first={
           <>
             <FilingNotice />
+            <UnsettledIntakeNotice />
             <PacketChoices choices={choices} />
             <RequirementsPanel requirements={choices.requirements} />
             <PacketPanel latest={latest} choices={choices} />

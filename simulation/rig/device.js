@@ -33,7 +33,6 @@ async function ask(client, { method, path, query, body, key, etag }) {
  * device's first few properties. `workspace` is there while the app is running and signed in.
  */
 export function createDevice({ server, member, clock, random = () => 0.5 }) {
-  const { db } = server.services;
   let { token } = member;
   let currentRun;
 
@@ -55,9 +54,9 @@ export function createDevice({ server, member, clock, random = () => 0.5 }) {
     kill() {
       currentRun = device.workspace = undefined;
     },
-    expireSession: () => expireSessions(db, member.user),
+    expireSession: () => expireSessions(server.services.db, member.user),
     async signIn() {
-      ({ token } = await startSession(db, member.user.id));
+      ({ token } = await startSession(server.services.db, member.user.id));
     },
   };
 

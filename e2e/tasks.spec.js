@@ -28,34 +28,43 @@ test("a process applied offline fills the checklist once", async ({ firm, openAp
   await expect.poll(() => tasksOf(firm)).toHaveLength(20);
 });
 
-test("Q3, F1: two tabs each add a task offline, and one takes over when the sending tab is closed", async ({
-  firm,
-  openApp,
-}) => {
-  const first = await openTasks(firm, openApp);
-  const second = await first.context().newPage();
-  await second.goto(first.url());
-  await expect(button(second, "New task")).toBeVisible();
-  await goOffline(first);
-  for (const [title, page] of Object.entries({ first, second })) {
-    await button(page, "New task").click();
+for (const noun of ["task", "event"]) {
+  async function addWithThreePresses(page, title) {
+    await button(page, `New ${noun}`).click();
     await textbox(page, "Title").fill(title);
-    await button(page, "Save task").evaluate((save) => [1, 2, 3].forEach(() => save.click()));
-    await expect(checkbox(page, new RegExp(title))).toHaveCount(1);
+    await button(page, `Save ${noun}`).evaluate((save) => [1, 2, 3].forEach(() => save.click()));
+    await expect(shown(page, title)).toHaveCount(1);
   }
 
-  await first.context().route(
-    "**/api/tasks",
-    async (route) => {
-      await route.fetch();
-      await route.request().frame().page().close();
-    },
-    { times: 1 },
-  );
-  await goOnline(first);
-  await expect.poll(() => tasksOf(firm)).toMatchObject([{ title: "first" }, { title: "second" }]);
-  expect(first.context().pages()).toHaveLength(1);
-});
+  test(`Q3, F1: two tabs each add one ${noun} offline, and one takes over when the sending tab is closed`, async ({
+    firm,
+    openApp,
+  }) => {
+    const { id: caseId } = await firm.staff.post("/cases", aCase());
+    const titles = async () => (await firm.staff.get(`/${noun}s`)).items.map(({ title }) => title).sort();
+    const first = await openApp(firm.staff, `/cases/${caseId}/${noun}s`);
+    const context = first.context();
+    await addWithThreePresses(first, "Added online");
+    await expect.poll(titles).toEqual(["Added online"]);
+    const second = await context.newPage();
+    await second.goto(first.url());
+    await expect(shown(second, "Added online")).toBeVisible();
+
+    await goOffline(first);
+    for (const [title, page] of Object.entries({ first, second })) await addWithThreePresses(page, title);
+    await context.route(
+      `**/api/${noun}s`,
+      async (route) => {
+        await route.fetch();
+        await route.request().frame().page().close();
+      },
+      { times: 1 },
+    );
+    await goOnline(first);
+    await expect.poll(titles).toEqual(["Added online", "first", "second"]);
+    expect(context.pages()).toHaveLength(1);
+  });
+}
 
 test("F5: a due date cleared through Overwrite is empty, and one left alone keeps its time", async ({
   firm,

@@ -62,5 +62,5 @@ export async function keepPlansFit(db) {
   const { isOutgrown } = await db.row(sql`
     select pg_relation_size(oid) > 4 * greatest(relpages, 1) * current_setting('block_size')::bigint as "isOutgrown"
     from pg_class where oid = 'cases'::regclass`);
-  if (isOutgrown) await db.rows(sql`analyze (skip_locked) cases (firm_id, id)`);
+  if (isOutgrown) await db.rows(sql`analyze (skip_locked) cases (firm_id, id), events (firm_id, start_at)`);
 }

@@ -7,7 +7,7 @@ import { formatCount } from "../../rules/text.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 import { flushFile } from "./fileStore.js";
 
-const inspectPdf = createWorkerPool(new URL("./pdfWorker.js", import.meta.url));
+const inspectPdf = createWorkerPool(new URL("./pdfWorker.js", import.meta.url), { growthMegabytes: 768 });
 const inImageWorker = createWorkerPool(new URL("./imageWorker.js", import.meta.url), { threads: 2 });
 
 async function inspectImage(input) {

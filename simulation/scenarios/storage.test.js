@@ -159,3 +159,21 @@ test("a case made on this device stays whole when the connection drops just afte
   assert.equal(phone.workspace.isOnServer(id), true);
   assert.equal(phone.workspace.isWhole(id), true);
 });
+
+test("D1: an older copy that a full store kept cannot replace a colleague's value unseen", async () => {
+  const { phone, clock, ...office } = await openOffice();
+  await office.colleague.put(`/cases/${office.caseId}`, { version: 1, caseNumber: "1:27-bk-10432-ABC" });
+  phone.disk.quota = phone.disk.size();
+  await office.refresh();
+  phone.disk.quota = Infinity;
+  await office.networkTurns("dropsRequests");
+  await office.editCase({ trustee: "R. Castellano" });
+  await clock.pass(100);
+
+  await phone.start();
+  assert.equal(office.shownCase().caseNumber, null);
+  await office.editCase({ caseNumber: "27-99999" });
+  await office.networkTurns("clear");
+  assertHas(await office.serverCase(), { trustee: "R. Castellano", caseNumber: "1:27-bk-10432-ABC" });
+  assert.equal(office.status().state, "decision");
+});

@@ -31,6 +31,7 @@ export const mergeEntries = (entries) => ({
   ...entries.reduce((earlier, later) => ({
     ...earlier,
     ...combineEdits(earlier, later),
+    baseVersion: Math.min(earlier.baseVersion, later.baseVersion),
     caseId: later.caseId,
     caseTitle: later.caseTitle,
     madeAt: later.madeAt,

@@ -14,9 +14,10 @@ function overlay(kind, record, entries, user) {
   const start = record ?? created;
   if (!start || entries.some(({ action }) => action === "delete")) return undefined;
   // A form opened on this must build on the waiting edits' version, not on a newer one that they partly hide.
+  // Nor on a newer one than it shows, when a full store has kept only an older copy.
   return {
     ...entries.reduce((shown, { patch }) => kind.withPatch(shown, patch), start),
-    version: first.baseVersion,
+    version: Math.min(first.baseVersion, start.version),
     // Its correction is sent in the refused edit's place, so it is judged against what the server holds.
     ...(isRefused(first) && { serverCopy: record ?? null }),
   };

@@ -13,7 +13,7 @@ export const decisionFields = {
   secured: { kind: "flag", label: "Secured" },
 };
 
-const importFields = {
+export const creditImportFields = {
   decisions: { kind: "rows", label: "Decisions", fields: decisionFields, max: limits.tradelinesInReport },
 };
 
@@ -62,7 +62,7 @@ function chosenAccounts(accounts, tradelineIds) {
 /** The new debts that an import of `{ tradelineIds, decisions }` makes from a ready report. */
 export function debtsToImport(report, asked, { caseRecord, debts }) {
   if (!report) throw invalid({ report: "This case has no finished credit report to import." }, "no_report");
-  const { decisions } = validValues(importFields, asked);
+  const { decisions } = validValues(creditImportFields, asked);
   const decisionOn = ({ lines }) => lines.map(({ id }) => decisions?.[id]).find(Boolean);
   return chosenAccounts(reviewAccounts(report, debts), asked.tradelineIds ?? null)
     .filter(({ isImported }) => !isImported)

@@ -1,10 +1,11 @@
 import { debtorsIn } from "../cases/caseDebtors.js";
-import { formatTypedMoney, sumOf } from "../money.js";
+import { debtsOfClass, owedOn } from "../forms/scheduledDebts.js";
+import { formatTypedMoney } from "../money.js";
 import { toAscii } from "../packets/creditorMatrix.js";
 import { invalid } from "../problems.js";
 import { listInWords } from "../text.js";
 import { creditorBand, moneyBand } from "../workflow/sizeBands.js";
-import { assetTotals, debtClassOf, monthlyBudget } from "../workflow/totals.js";
+import { assetTotals, monthlyBudget } from "../workflow/totals.js";
 
 // CM/ECF's Case Upload file, after the specification of March 2022. Fields are counted from 1.
 
@@ -51,8 +52,7 @@ function scheduleTotals(workflow) {
     classes: [realEstate],
   } = assetTotals(workflow);
   const { income, expenses } = monthlyBudget(workflow);
-  const owedAs = (debtClass) =>
-    sumOf(workflow.debts, (debt) => (debtClassOf(debt) === debtClass ? debt.amountCents : 0));
+  const owedAs = (debtClass) => owedOn(debtsOfClass(workflow, debtClass));
   const from = (step, cents) => (workflow.reviewedSteps.includes(step) ? dollars(cents) : "");
   return {
     25: from("assets", realEstate.cents),
@@ -78,7 +78,7 @@ function statistics(workflow, { presumption }) {
     13: yesOrNo(chapter !== 7 || debtor.expectsFunds),
     14: CREDITOR_LETTERS[creditorBand(debts)],
     15: MONEY_LETTERS[moneyBand(assetTotals(workflow).total)],
-    16: MONEY_LETTERS[moneyBand(sumOf(debts, (debt) => debt.amountCents))],
+    16: MONEY_LETTERS[moneyBand(owedOn(debts))],
     17: yesOrNo(["small_business", "subchapter_v"].includes(chapter11Kind)),
     21: yesOrNo(presumption === "yes"),
     24: yesOrNo(debtor.hasEarlierCases),

@@ -4,7 +4,7 @@ import { validValues } from "../fields/checkFields.js";
 import { todayAtCourt } from "../packets/requirements.js";
 import { invalid, Problem } from "../problems.js";
 
-const filingFields = { packetDocId: { kind: "link", label: "Packet", required: true } };
+export const filingFields = { packetDocId: { kind: "link", label: "Packet", required: true } };
 
 const obstacle = (field, code, detail) => invalid({ [field]: detail }, code);
 

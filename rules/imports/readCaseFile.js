@@ -1,7 +1,7 @@
 import { inQuotes, saysNothing, spellingKey } from "../csv/cells.js";
 import { matchColumns, readTable, textsBy } from "../csv/readTable.js";
 import { validValues } from "../fields/checkFields.js";
-import { mapValues } from "../fields/fieldTree.js";
+import { mapValues, withoutNulls } from "../fields/fieldTree.js";
 import { isMap } from "../patches.js";
 import { invalid } from "../problems.js";
 import { CASE_TITLE_NAMES, caseColumns } from "./caseColumns.js";
@@ -63,10 +63,10 @@ function mappingFor(columns, chosen) {
 }
 
 /**
- * Reads and checks a CSV list of cases. Gives its `columns`, the `mapping` used, how many rows are `lacking` a
- * chapter or district, the `problems`, and the sound `cases` as `{ row, key, values, contact }`.
+ * Reads a CSV list of cases. Gives its `columns`, the `mapping` used, how many rows are `lacking` a chapter or
+ * district, the `problems` of the file as a whole, and the `rows` for checkCaseRows.
  */
-export function readCaseFile(bytes, { chosen, defaults, dryRun }) {
+export function readCaseRows(bytes, { chosen, dryRun }) {
   const names = [
     ...Object.values(usualNames).flat(),
     ...CASE_TITLE_NAMES,
@@ -74,13 +74,13 @@ export function readCaseFile(bytes, { chosen, defaults, dryRun }) {
   ];
   const { headerRow, columns, rows } = readTable(bytes, names);
   const mapping = mappingFor(columns, chosen);
-  const read = { columns, mapping, lacking: { chapter: 0, district: 0 }, problems: [], cases: [] };
+  const read = { columns, mapping, lacking: { chapter: 0, district: 0 }, problems: [], rows: [] };
   if (!namesDebtor(mapping)) {
     if (!dryRun) throw invalid({ mapping: NO_NAME });
     return { ...read, problems: [{ row: headerRow, message: NO_NAME }] };
   }
 
-  const textsIn = textsBy(mapping, columns);
+  const textsIn = textsBy(withoutNulls(mapping), columns);
   const datePlaces = DATES.map((name) => columns.indexOf(mapping[name]));
   const doubtAbout = dayFirstDoubts(
     rows.flatMap(({ cells }) => datePlaces.map((place) => cells[place] ?? "")),
@@ -91,16 +91,32 @@ export function readCaseFile(bytes, { chosen, defaults, dryRun }) {
     const obstacle =
       fault ??
       (doubted && `${caseColumns[doubted].label} ${inQuotes(texts[doubted])}: ${doubtAbout(texts[doubted])}`);
-    const { values, contact, faults } = obstacle ? { faults: [obstacle] } : incomingCase(texts, defaults);
     for (const name of Object.keys(read.lacking))
-      if (!fault && saysNothing(texts[name])) read.lacking[name]++;
-    if (faults.length) read.problems.push({ row, message: faults.join(" ") });
-    else {
-      const { byNumber, byNameAndChapter } = identityOf(values);
-      read.cases.push({ row, key: byNumber ?? byNameAndChapter, values, contact });
-    }
+      if (!fault && saysNothing(texts[name] ?? "")) read.lacking[name]++;
+    read.rows.push({ row, texts, obstacle });
   }
   return read;
+}
+
+/** Sorts rows into `problems`, and sound `cases` as `{ row, key, values, contact }`. */
+export function checkCaseRows(rows, { defaults }) {
+  const [problems, cases] = [[], []];
+  for (const { row, texts, obstacle } of rows) {
+    const { values, contact, faults } = obstacle ? { faults: [obstacle] } : incomingCase(texts, defaults);
+    if (faults.length) problems.push({ row, message: faults.join(" ") });
+    else {
+      const { byNumber, byNameAndChapter } = identityOf(values);
+      cases.push({ row, key: byNumber ?? byNameAndChapter, values, contact });
+    }
+  }
+  return { problems, cases };
+}
+
+/** Both of the above at once, for a file that is small enough to wait for. */
+export function readCaseFile(bytes, settings) {
+  const { rows, ...read } = readCaseRows(bytes, settings);
+  const { problems, cases } = checkCaseRows(rows, settings);
+  return { ...read, problems: [...read.problems, ...problems], cases };
 }
 
 /** Keeps the tally of an import. `sift` gives those of some cases that are neither `known` by key nor repeats. */

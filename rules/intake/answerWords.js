@@ -1,19 +1,15 @@
 import { fieldNamed } from "../fields/fieldTree.js";
 import { describeFieldChange, labelFor, rowTitle } from "../fields/fieldWords.js";
 import { displayValue } from "../fields/valueKinds.js";
+import { addressInLine, joined } from "../forms/printedText.js";
 import { formatMoney } from "../money.js";
 import { assetTitle } from "../workflow/assetFields.js";
 import { stepNamed } from "../workflow/steps.js";
 import { canKeepBoth } from "./differences.js";
 import { isBlank } from "./sameAnswer.js";
 
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
-
-const addressInWords = ({ street, street2, city, state, zip, county, country }) =>
-  joined(
-    [joined([street, street2, city, joined([state, zip], " "), country], ", "), county && `(${county})`],
-    " ",
-  );
+const addressInWords = (address) =>
+  joined([addressInLine(address), address.county && `(${address.county})`], " ");
 
 const figureOf = ({ valueCents, amountCents: cents = valueCents }) =>
   cents === undefined ? undefined : formatMoney(cents);

@@ -51,7 +51,7 @@ export function openConflicts(conflicts, caseData) {
     .filter(Boolean);
 }
 
-const decisionFields = {
+export const settlementFields = {
   section: { kind: "text", label: "Section", required: true },
   field: { kind: "text", label: "Field", max: 300, required: true },
   keep: {
@@ -74,7 +74,7 @@ export const canKeepBoth = ({ section, staffValue, debtorValue }) =>
 
 /** The plan (see planImport.js) that settles one conflict. `version` is that of the step or debt that was looked at. */
 export function planSettlement(intake, caseData, { version, ...decision }, newId) {
-  const { section, field, keep } = validValues(decisionFields, decision);
+  const { section, field, keep } = validValues(settlementFields, decision);
   const open = openConflicts(intake.conflicts, caseData);
   const conflict = open.find((each) => each.section === section && each.field === field);
   if (!conflict) throw invalid({ field: "This difference has already been settled." }, "already_settled");

@@ -22,7 +22,12 @@ export const linkMailFields = {
   email: { kind: "email", label: "Client's e-mail", required: "Enter the client's e-mail address." },
 };
 
-const marks = { finished: { kind: "flag", label: "Finished" } };
+export const mailedLinkFields = {
+  ...linkMailFields,
+  url: { kind: "text", label: "Link", max: 2000, required: true },
+};
+
+export const sectionMarks = { finished: { kind: "flag", label: "Finished" } };
 
 const now = () => new Date().toISOString();
 
@@ -103,7 +108,7 @@ export function withAnswers(intake, section, { payload: patch = {}, ...body }) {
   if (JSON.stringify(answers).length > limits.intake.characters)
     throw tooLarge(`A questionnaire can hold at most ${formatCount(limits.intake.characters)} characters.`);
   const finishedSections = new Set(intake.finishedSections);
-  if (validValues(marks, body).finished) finishedSections.add(section);
+  if (validValues(sectionMarks, body).finished) finishedSections.add(section);
   return { ...afterUse(intake, { saves: 1 }), answers, finishedSections: [...finishedSections] };
 }
 

@@ -1,38 +1,33 @@
 import { wasFiled } from "../cases/caseStatus.js";
 import { formatTypedDate } from "../dates.js";
-import { districtById } from "../districts.js";
 import { lastFourOf } from "../fields/ssnMasks.js";
-import { addressLine, joined } from "../forms/printedText.js";
+import { captionOf } from "../forms/caption.js";
+import { addressInLine, addressLine } from "../forms/printedText.js";
 import { formatTypedMoney } from "../money.js";
 import { searchWords } from "../search.js";
-import { fullName } from "../workflow/names.js";
 import { assetTotals, debtTotals, monthlyBudget } from "../workflow/totals.js";
 import { matrixEntries } from "./creditorMatrix.js";
 
 const streetOf = ({ street, street2 }) => addressLine({ street, street2 });
 const townOf = ({ city, state, zip }) => addressLine({ city, state, zip });
 
-export const addressInLine = (address) => joined([addressLine(address), address.country]);
-
-const nameOf = (person, inCase) => (person.firstName && person.lastName ? fullName(person) : inCase);
-const debtorName = ({ debtor, caseRecord }) => nameOf(debtor, caseRecord.debtorName);
-const jointName = ({ debtor, caseRecord }) => nameOf(debtor.spouse, caseRecord.jointDebtorName);
+const inCaption = (part) => (workflow) => captionOf(workflow)[part];
 const date = (value) => value && formatTypedDate(value);
 const lastFour = ({ ssn }) => ssn && lastFourOf(ssn);
 
 // [value, label, read(workflow, { firm, attorney, today }), what forms usually call such a field]
 const texts = [
-  ["debtorName", "Debtor's name", debtorName, /^(name of )?(debtor|client)( 1)?( name)?$/],
-  ["jointDebtorName", "Joint debtor's name", jointName, /^(joint debtor|debtor 2|spouse)( name)?$/],
+  ["debtorName", "Debtor's name", inCaption("debtorName"), /^(name of )?(debtor|client)( 1)?( name)?$/],
   [
-    "debtorNames",
-    "Both debtors' names",
-    (all) => joined([debtorName(all), jointName(all)], " and "),
-    /^(in re|debtors)$/,
+    "jointDebtorName",
+    "Joint debtor's name",
+    inCaption("jointDebtorName"),
+    /^(joint debtor|debtor 2|spouse)( name)?$/,
   ],
-  ["caseNumber", "Case number", ({ caseRecord }) => caseRecord.caseNumber, /^case (no|num|number)$/],
-  ["chapter", "Chapter", ({ caseRecord }) => String(caseRecord.chapter), /^chapter$/],
-  ["district", "District", ({ caseRecord }) => districtById(caseRecord.district).name, /^district$/],
+  ["debtorNames", "Both debtors' names", inCaption("debtors"), /^(in re|debtors)$/],
+  ["caseNumber", "Case number", inCaption("caseNumber"), /^case (no|num|number)$/],
+  ["chapter", "Chapter", inCaption("chapter"), /^chapter$/],
+  ["district", "District", inCaption("district"), /^district$/],
   ["trustee", "Trustee", ({ caseRecord }) => caseRecord.trustee, /^trustee( name)?$/],
   ["petitionDate", "Petition date", ({ caseRecord }) => date(caseRecord.petitionDate), /^petition date$/],
   ["first341Date", "First 341 meeting date", ({ caseRecord }) => date(caseRecord.first341Date)],

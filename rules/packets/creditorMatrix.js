@@ -1,3 +1,4 @@
+import { isWholeAddress } from "../forms/printedText.js";
 import { searchWords } from "../search.js";
 import { compareText } from "../text.js";
 import { withLastFourOnly } from "./publicWorkflow.js";
@@ -49,10 +50,9 @@ function matrixEntry({ name, address }, rules) {
   const plainName = plain(name) || "?";
   const nameLines = plainName.length <= rules.nameWidth ? [plainName] : wrapped(plainName, rules.width);
   const lines = [...nameLines.slice(0, Math.max(rules.lines - below.length, 1)), ...below];
-  const isComplete = Boolean(street && city && (country || (state && zip)));
   return {
     lines,
-    isComplete,
+    isComplete: isWholeAddress(address ?? {}),
     fits: lines.length <= rules.lines && lines.every((line) => /^[^?]+$/.test(line)),
   };
 }

@@ -27,7 +27,7 @@ const partOf = (kind, shape) =>
   z.object({ kind: z.literal(kind), isApart: z.boolean().optional(), ...shape });
 const listOf = (item) => z.array(item).max(limits.packet.parts);
 
-const lists = {
+export const templateLists = {
   parts: listOf(
     z.discriminatedUnion("kind", [
       partOf("form", { id: z.enum(publicForms.map(({ id }) => id)) }),
@@ -42,7 +42,7 @@ const lists = {
 };
 
 function validList(name, given, what) {
-  const { data } = lists[name].safeParse(given ?? []);
+  const { data } = templateLists[name].safeParse(given ?? []);
   if (!data) throw invalid({ [name]: `Send a list of at most ${limits.packet.parts} ${what}.` });
   return [...new Set(data)];
 }

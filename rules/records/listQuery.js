@@ -20,11 +20,16 @@ export const idFilter = z.string().regex(UUID, "An id must be a UUID.").optional
 /** A function that checks a list's query string: `limit`, `cursor` and the given filters. Empty ones are ignored. */
 export function listQuery(filters) {
   const schema = z.object({ ...paging, ...filters });
-  return (query) => {
+  function check(query) {
     const { data, error } = schema.safeParse(
       Object.fromEntries(Object.entries(query).filter(([, value]) => value !== "")),
     );
     if (error) throw invalid(Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message])));
     return data;
-  };
+  }
+  return Object.assign(check, { schema });
 }
+
+export const pagingQuery = listQuery({});
+
+export const caseRecordsQuery = listQuery({ caseId: idFilter });

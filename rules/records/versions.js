@@ -9,8 +9,10 @@ export function checkVersion(kind, current, version) {
   if (version !== current.version) throw changedElsewhere(kind.noun, current);
 }
 
+export const isId = (value) => typeof value === "string" && UUID.test(value);
+
 export function checkNewId(id) {
-  if (typeof id !== "string" || !UUID.test(id)) throw invalid({ id: "An id must be a UUID." });
+  if (!isId(id)) throw invalid({ id: "An id must be a UUID." });
   return id.toLowerCase();
 }
 

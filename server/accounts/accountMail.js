@@ -25,3 +25,6 @@ export const addressTakenMail = (to) => ({
     'If that was you, sign in, or choose "Forgot password?" there.',
   ].join("\n"),
 });
+
+/** The answer of a call that sends mail: where to look for it. */
+export const mailAnswer = ({ smtpUrl }) => ({ delivery: smtpUrl ? "email" : "terminal" });

@@ -8,14 +8,13 @@ import {
 import { validValues } from "../../rules/fields/checkFields.js";
 import { Problem } from "../../rules/problems.js";
 import { mailJob } from "../mail/mailJob.js";
-import { addressTakenMail } from "./accountMail.js";
+import { addressTakenMail, mailAnswer } from "./accountMail.js";
 import { mailCode, spendCode, tryCode, wrongCode } from "./emailCodes.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
 import { endOtherSessions, startSession } from "./sessions.js";
 import { findLogin, insertUser, setPasswordHash } from "./userSql.js";
 
-// The same whether or not the address has an account.
-const codeAnswer = ({ smtpUrl }) => ({ delivery: smtpUrl ? "email" : "terminal" });
+// A call that mails a code answers the same whether or not the address has an account.
 
 export async function signUp(request) {
   const { db, jobs, throttles, settings, req, body } = request;
@@ -25,7 +24,7 @@ export async function signUp(request) {
   if (await findLogin(db, email))
     await db.transaction((tx) => jobs.enqueue(tx, mailJob, addressTakenMail(email)));
   else await mailCode(request, email, "sign_up", { displayName, passwordHash });
-  return codeAnswer(settings);
+  return mailAnswer(settings);
 }
 
 export async function requestCode(request, purpose) {
@@ -33,7 +32,7 @@ export async function requestCode(request, purpose) {
   const { email } = validValues(codeRequestFields, body);
   await throttles.countCode(email, req.ip);
   if (await findLogin(db, email)) await mailCode(request, email, purpose);
-  return codeAnswer(settings);
+  return mailAnswer(settings);
 }
 
 export async function signInWithCode(request) {

@@ -1,5 +1,5 @@
 import { eventListQuery } from "../../rules/calendar/eventListQuery.js";
-import { UUID } from "../../rules/fields/valueKinds.js";
+import { isId } from "../../rules/records/versions.js";
 import { instantAndId, pageOf, readCursor } from "../http/paging.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { keepEventsInStep } from "./countedEvents.js";
@@ -12,8 +12,6 @@ async function eventPage({ db, actor, req }) {
   const events = await eventStore.list(db, actor, { ...filters, after, count: limit + 1 });
   return pageOf(events, limit, ({ startAt, id }) => [startAt, id]);
 }
-
-const isId = (value) => typeof value === "string" && UUID.test(value);
 
 const mindingMoves = (route) => ({
   ...route,

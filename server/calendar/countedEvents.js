@@ -4,16 +4,11 @@ import {
   countedEventsOf,
   reviseCountedEvents,
 } from "../../rules/calendar/caseEvents.js";
-import {
-  insertOf,
-  listCountedEvents,
-  quietStamp,
-  removeEvents,
-  touchCaseEvents,
-  updateOf,
-} from "./eventSql.js";
+import { quietStamp } from "../records/stampSql.js";
+import { insertOf, listCountedEvents, removeEvents, touchCaseEvents, updateOf } from "./eventSql.js";
 
-const CASES_AT_ONCE = 100;
+// Few, so that the database stores one lot while the next is counted.
+const CASES_AT_ONCE = 10;
 
 async function addEvents({ db, actor }, events) {
   // Ids that rise keep a large import at one end of the index.

@@ -2,7 +2,7 @@ import sql, { empty } from "sql-template-tag";
 import { rangeOf } from "../../rules/calendar/eventListQuery.js";
 import { DAY } from "../../rules/dates.js";
 import { BEFORE_ALL } from "../http/paging.js";
-import { stampColumns } from "../records/stampSql.js";
+import { quietStamp, stampColumns } from "../records/stampSql.js";
 
 export const eventColumns = sql`
   events.id, firm_id as "firmId", case_id as "caseId", events.title, events.type,
@@ -48,9 +48,6 @@ export const removeEvents = (db, actor, events) =>
   db.rows(
     sql`delete from events where firm_id = ${actor.firmId} and id = any(${events.map(({ id }) => id)})`,
   );
-
-/** For what the server changes by itself. The version stays, so that nobody's waiting edit conflicts with it. */
-export const quietStamp = sql`updated_at = next_instant(updated_at)`;
 
 export const touchCaseEvents = (db, actor, caseId) =>
   db.rows(sql`update events set ${quietStamp} where firm_id = ${actor.firmId} and case_id = ${caseId}`);

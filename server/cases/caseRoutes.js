@@ -1,5 +1,6 @@
 import { caseKind, undoFiledChanges } from "../../rules/cases/caseKind.js";
 import { checkVersion } from "../../rules/records/versions.js";
+import { wholeList } from "../http/paging.js";
 import { foundById } from "../records/foundById.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { reviseRecord } from "../records/versionedWrite.js";
@@ -41,6 +42,6 @@ export const caseRoutes = [
   {
     method: "get",
     path: "/trustees",
-    handle: async ({ db, actor }) => ({ items: await listTrustees(db, actor), next: null }),
+    handle: async ({ db, actor }) => wholeList(await listTrustees(db, actor)),
   },
 ];

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
-import { UUID } from "../../rules/fields/valueKinds.js";
-import { nextStamp, stampColumns } from "../records/stampSql.js";
+import { isId } from "../../rules/records/versions.js";
+import { nextStamp, quietStamp, stampColumns } from "../records/stampSql.js";
 
 export const caseColumns = (actor) => sql`
   cases.id, cases.firm_id as "firmId", chapter, chapter_11_kind as "chapter11Kind", debtor_kind as "debtorKind",
@@ -27,7 +27,7 @@ export const findCase = (db, actor, id) => db.row(oneCase(actor, id));
 
 /** `id` may come straight from a request's body. */
 export const lockCase = async (db, actor, id) =>
-  typeof id === "string" && UUID.test(id) ? db.row(sql`${oneCase(actor, id)} for no key update`) : undefined;
+  isId(id) ? db.row(sql`${oneCase(actor, id)} for no key update`) : undefined;
 
 export async function insertCase(db, actor, record) {
   const inserted = await db.row(sql`
@@ -53,7 +53,7 @@ export const updateCaseProgress = (
 ) =>
   db.row(sql`
     update cases set status = ${status}, workflow_step = ${workflowStep}, missing_documents = ${missingDocuments},
-      filing_pending = ${filingPending}, updated_at = next_instant(updated_at)
+      filing_pending = ${filingPending}, ${quietStamp}
     where firm_id = ${actor.firmId} and id = ${id} returning ${caseColumns(actor)}`);
 
 export const removeCase = (db, actor, { id }) =>

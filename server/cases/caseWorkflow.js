@@ -3,13 +3,15 @@ import { readWorkflow } from "../../rules/workflow/readWorkflow.js";
 import { debtStore } from "../debts/debtStore.js";
 import { sectionStore, unsealSsns } from "../workflow/sectionStore.js";
 
-export async function workflowOf({ db, actor }, caseRecord) {
-  const inCase = { caseId: caseRecord.id };
-  return readWorkflow(
-    caseRecord,
-    await sectionStore.list(db, actor, inCase),
-    await debtStore.list(db, actor, inCase),
-  );
+export const caseDataOf = async ({ db, actor }, caseRecord) => ({
+  caseRecord,
+  sections: await sectionStore.list(db, actor, { caseId: caseRecord.id }),
+  debts: await debtStore.list(db, actor, { caseId: caseRecord.id }),
+});
+
+export async function workflowOf(request, caseRecord) {
+  const { sections, debts } = await caseDataOf(request, caseRecord);
+  return readWorkflow(caseRecord, sections, debts);
 }
 
 /** Who the debtors are, for a partner: with full SSNs, whose use the caller must write to the history. */

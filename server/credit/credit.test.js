@@ -235,3 +235,11 @@ test("a report on the joint debtor alone gives that spouse's debts, and a strang
   await credit.import();
   assert.equal((await credit.debts())[0].owedBy, "spouse");
 });
+
+test("the stored answer of an import goes with its case", async () => {
+  const credit = await newCase();
+  await credit.upload(reportXml());
+  await staff.post(`${credit.path}/import`, {}, { "Idempotency-Key": credit.id });
+  await staff.delete(`/cases/${credit.id}`);
+  assert.deepEqual(await db.rows(sql`select from idempotency_keys where key = ${credit.id}`), []);
+});

@@ -16,7 +16,7 @@ import { lockRequestedCase, requestedCase } from "../cases/requestedCase.js";
 import { debtStore } from "../debts/debtStore.js";
 import { takesFile } from "../files/multipartBody.js";
 import { partnerAccount } from "../partners/partnerAccount.js";
-import { createRecord } from "../records/versionedWrite.js";
+import { createRecords } from "../records/versionedWrite.js";
 import { readReply } from "./bureau.js";
 import { creditJob, withFindings } from "./creditJob.js";
 import { findReports, insertReport, storeReply } from "./creditSql.js";
@@ -43,7 +43,7 @@ async function readIfUpload(request) {
 async function keepUpload(request, caseRecord) {
   const { db, actor, prepared: reply } = request;
   const { id } = await startReport(request, caseRecord, { source: "upload" });
-  await recordDeed(request, caseRecord.id, "creditUploaded");
+  await recordDeed(request, caseRecord, "creditUploaded");
   return storeReply(db, { firmId: actor.firmId, id }, withFindings(reply, caseRecord));
 }
 
@@ -54,7 +54,7 @@ async function order(request, caseRecord) {
   checkCanOrder(workflow);
   const sealedParties = secrets.seal(JSON.stringify(await identifiedDebtors(request, workflow)));
   const report = await startReport(request, caseRecord, { source: "bureau", sealedParties });
-  await recordDeed(request, caseRecord.id, "creditOrdered");
+  await recordDeed(request, caseRecord, "creditOrdered");
   await jobs.enqueue(db, creditJob, { firmId: actor.firmId, id: report.id });
   return report;
 }
@@ -83,7 +83,7 @@ async function importCreditors(request) {
   const { ready } = await findReports(db, actor, caseRecord.id);
   const debts = await debtStore.list(db, actor, { caseId: caseRecord.id });
   const added = debtsToImport(ready, body, { caseRecord, debts });
-  for (const debt of added) await createRecord(request, debtStore, debt);
+  await createRecords(request, debtStore, caseRecord, added);
   return { added: added.length };
 }
 
@@ -99,7 +99,12 @@ export const creditFeature = {
       handle: requestReport,
     },
     { method: "get", path: PATH, handle: latestReport },
-    { method: "post", path: `${PATH}/import`, handle: importCreditors },
+    {
+      method: "post",
+      path: `${PATH}/import`,
+      handle: importCreditors,
+      caseIdOf: (_added, { params }) => params.id,
+    },
   ],
   jobs: [creditJob],
   // MISMO has no way to try a login short of buying a report.

@@ -1,3 +1,4 @@
+import { wholeList } from "../http/paging.js";
 import { listRoute, recordRoutes } from "../records/recordRoutes.js";
 import { debtStore, listCreditors } from "./debtStore.js";
 
@@ -8,7 +9,7 @@ export const debtFeature = {
     {
       method: "get",
       path: "/creditors",
-      handle: async ({ db, actor }) => ({ items: await listCreditors(db, actor), next: null }),
+      handle: async ({ db, actor }) => wholeList(await listCreditors(db, actor)),
     },
   ],
   dashboard: async (db, actor, { id }) => ({ debts: await debtStore.list(db, actor, { caseId: id }) }),

@@ -20,9 +20,29 @@ function asDebt(row) {
   return { ...debt, ...details };
 }
 
-function savedValues(debt) {
+function savedParts(debt) {
   const { caseId, source, creditorName, amountCents, secured, ...details } = debtKind.valuesOf(debt);
-  return sql`${creditorName}, ${amountCents}, ${secured}, ${JSON.stringify(compacted(details))}`;
+  return { id: debt.id, source, creditorName, amountCents, secured, details: compacted(details) };
+}
+
+const countingDebts = (actor, caseId, change) => sql`
+  update cases set debt_count = debt_count + ${change} where firm_id = ${actor.firmId} and id = ${caseId}
+  returning debt_count`;
+
+/** Adds debts of one case, and gives those whose ids were free. `age`, in milliseconds, keeps them in order. */
+async function insertAll(db, actor, debts) {
+  const [{ caseId }] = debts;
+  const given = debts.map((debt, place) => ({ ...savedParts(debt), age: debts.length - 1 - place }));
+  const rows = await db.rows(sql`
+    with counted as (${countingDebts(actor, caseId, debts.length)})
+    insert into debts (firm_id, case_id, updated_by_name, created_at, id, source, creditor_name, amount_cents, secured, details)
+    select ${actor.firmId}, ${caseId}, ${actor.displayName}, statement_timestamp() - age * interval '1 millisecond',
+      id, source, "creditorName", "amountCents", secured, details
+    from json_to_recordset(${JSON.stringify(given)}) as given (
+      id uuid, source text, "creditorName" text, "amountCents" bigint, secured boolean, details json, age integer)
+    on conflict do nothing returning ${columns}, (select debt_count from counted) as "countInCase"`);
+  if (rows.length) checkRoomForDebt(rows[0].countInCase - 1);
+  return rows.map(({ countInCase, ...row }) => asDebt(row));
 }
 
 export const debtStore = {
@@ -30,30 +50,25 @@ export const debtStore = {
   find: (...query) => rowSql.find(...query).then(asDebt),
   lock: (...query) => rowSql.lock(...query).then(asDebt),
   list: async (...query) => (await rowSql.list(...query)).map(asDebt),
-  remove: rowSql.remove,
+  insertAll,
+  insert: async (db, actor, debt) => (await insertAll(db, actor, [debt]))[0],
 
-  async insert(db, actor, debt) {
-    const { count } = await db.row(
-      sql`select count(*) from debts where firm_id = ${actor.firmId} and case_id = ${debt.caseId}`,
-    );
-    checkRoomForDebt(count);
-    const inserted = await db.row(sql`
-      insert into debts (firm_id, id, case_id, source, creditor_name, amount_cents, secured, details, updated_by_name)
-      values (${actor.firmId}, ${debt.id}, ${debt.caseId}, ${debt.source}, ${savedValues(debt)}, ${actor.displayName})
-      on conflict do nothing returning ${columns}`);
-    return asDebt(inserted);
+  async remove(db, actor, debt) {
+    await db.run(countingDebts(actor, debt.caseId, -1));
+    await rowSql.remove(db, actor, debt);
   },
 
   async update(db, actor, debt) {
+    const { creditorName, amountCents, secured, details } = savedParts(debt);
     const updated = await db.row(sql`
-      update debts set (creditor_name, amount_cents, secured, details) = (${savedValues(debt)}), ${nextStamp(actor)}
+      update debts set creditor_name = ${creditorName}, amount_cents = ${amountCents}, secured = ${secured},
+        details = ${JSON.stringify(details)}, ${nextStamp(actor)}
       where firm_id = ${actor.firmId} and id = ${debt.id} returning ${columns}`);
     return asDebt(updated);
   },
 
-  async afterWrite(request, { after, caseRecord }) {
-    if (after) await advanceCase(request, caseRecord, { happening: "dataEntered" });
-  },
+  afterWrite: (request, { after, caseRecord }) =>
+    after && advanceCase(request, caseRecord, { happening: "dataEntered" }),
 };
 
 /** The creditors most used in the firm's latest debts, each with its newest address. */

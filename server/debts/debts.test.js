@@ -1,14 +1,17 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import sql from "sql-template-tag";
 import { limits } from "../../rules/limits.js";
+import { createRecords } from "../records/versionedWrite.js";
 import { aCase, startTestServer } from "../test/testServer.js";
+import { debtStore } from "./debtStore.js";
 
 const server = await startTestServer();
 after(server.stop);
 
 async function firmWithCase() {
-  const { firm, staff } = await server.newFirm();
+  const { staff } = await server.newFirm();
   const { id: caseId } = await staff.post("/cases", aCase());
   const aDebt = (changes) => ({
     caseId,
@@ -16,7 +19,7 @@ async function firmWithCase() {
     amountCents: 931800,
     ...changes,
   });
-  return { firm, staff, caseId, aDebt };
+  return { staff, caseId, aDebt };
 }
 
 test("a name and an amount make a debt, which starts the case's preparation", async () => {
@@ -78,13 +81,31 @@ test("creditors are suggested once each, with their newest address, and only to 
   assert.deepEqual((await (await firmWithCase()).staff.get("/creditors")).items, []);
 });
 
-test("a case takes no more debts than the limit", async () => {
-  const { firm, staff, caseId, aDebt } = await firmWithCase();
-  await server.services.db.rows(sql`
-    insert into debts (firm_id, id, case_id, creditor_name, amount_cents, secured, source, details, updated_by_name)
-    select ${firm.id}, gen_random_uuid(), ${caseId}, 'Supplier', 1, false, 'manual', '{}', 'Jordan Bell'
-    from generate_series(2, ${limits.debtsInCase})`);
-  await staff.post("/debts", aDebt());
+test("a case takes no more debts than the limit, and a deleted one makes room", async () => {
+  const { staff, caseId, aDebt } = await firmWithCase();
+  const caseRecord = await staff.get(`/cases/${caseId}`);
+  const { db } = server.services;
+  const addAtOnce = (...names) =>
+    db.transaction((tx) =>
+      createRecords(
+        { db: tx, actor: staff.user },
+        debtStore,
+        caseRecord,
+        names.map((creditorName) => aDebt({ id: randomUUID(), creditorName })),
+      ),
+    );
+  await db.rows(sql`update cases set debt_count = ${limits.debtsInCase - 4} where id = ${caseId}`);
+  await assert.rejects(addAtOnce(..."ABCDE"), { code: "too_many_debts" });
+  await addAtOnce(..."CAB");
+  const { items } = await staff.get(`/debts?caseId=${caseId}`);
+  assert.deepEqual(
+    items.map(({ creditorName }) => creditorName),
+    [..."CAB"],
+  );
+
+  const { id } = await staff.post("/debts", aDebt());
   const { status, body } = await staff.send("POST", "/debts", aDebt());
   assert.deepEqual([status, body.detail], [422, "A case can hold at most 10,000 debts."]);
+  await staff.delete(`/debts/${id}`);
+  await staff.post("/debts", aDebt());
 });

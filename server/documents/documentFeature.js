@@ -1,6 +1,6 @@
 import { percentReceived } from "../../rules/documents/checklist.js";
 import { documentKind, outlivesItsFile } from "../../rules/documents/documentKind.js";
-import { listQuery } from "../../rules/records/listQuery.js";
+import { pagingQuery } from "../../rules/records/listQuery.js";
 import { lockRequestedCase, requestedCase } from "../cases/requestedCase.js";
 import { dropFile, sweepIncomingJob } from "../files/fileStore.js";
 import { inspectUpload } from "../files/inspectUpload.js";
@@ -17,7 +17,6 @@ import { seedChecklist } from "./seedChecklist.js";
 
 const ALL = "/cases/:id/documents";
 const ONE = `${ALL}/:documentId`;
-const pagingIn = listQuery({});
 
 const requestedDocument = ({ db, actor, params }) =>
   foundById(documentKind.noun, params.documentId, async (id) => {
@@ -28,7 +27,7 @@ const requestedDocument = ({ db, actor, params }) =>
 async function list(request) {
   const { db, actor, req } = request;
   const { id: caseId } = await requestedCase(request);
-  const page = await oldestFirstPage(pagingIn(req.query), (after, count) =>
+  const page = await oldestFirstPage(pagingQuery(req.query), (after, count) =>
     documentStore.list(db, actor, { caseId, after, count }),
   );
   return { ...page, progress: percentReceived(await countRequired(db, actor, caseId)) };

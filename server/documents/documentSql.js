@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { caseRecordSql } from "../records/caseRecordSql.js";
-import { nextStamp, stampColumns } from "../records/stampSql.js";
+import { nextStamp, quietStamp, stampColumns } from "../records/stampSql.js";
 
 const columns = sql`
   id, case_id as "caseId", parent_id as "parentId", checklist_key as "checklistKey", name, type, required, status,
@@ -36,13 +36,12 @@ export const hasFurtherFiles = async (db, actor, id) =>
 
 export const detachFurtherFiles = (db, actor, id) =>
   db.rows(sql`
-    update documents set parent_id = null, updated_at = next_instant(updated_at)
+    update documents set parent_id = null, ${quietStamp}
     where firm_id = ${actor.firmId} and parent_id = ${id}`);
 
-/** Like a case's automatic moves, this advances `updatedAt` but not the version. */
 export const markMissingIfEmpty = (db, actor, id) =>
   db.rows(sql`
-    update documents set status = 'missing', updated_at = next_instant(updated_at)
+    update documents set status = 'missing', ${quietStamp}
     where firm_id = ${actor.firmId} and id = ${id} and file_name is null and not exists (${furtherFiles(actor, id)})`);
 
 export const countRequired = (db, actor, caseId) =>

@@ -43,6 +43,6 @@ export const documentStore = {
     }
     if (!after && before.parentId) await markMissingIfEmpty(db, actor, before.parentId);
     const { total, received } = await countRequired(db, actor, caseRecord.id);
-    await advanceCase(request, caseRecord, { missingDocuments: total - received });
+    return advanceCase(request, caseRecord, { missingDocuments: total - received });
   },
 };

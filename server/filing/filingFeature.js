@@ -1,6 +1,5 @@
 import { wasFiled } from "../../rules/cases/caseStatus.js";
 import { checkDocketEntry, checkFiling, docketOutcome, noFilingYet } from "../../rules/filing/filingRules.js";
-import { advanceCase } from "../cases/caseProgress.js";
 import { recordDeed } from "../cases/recordDeed.js";
 import { lockRequestedCase, requestedCase } from "../cases/requestedCase.js";
 import { latestPacket } from "../packets/latestPacket.js";
@@ -28,8 +27,7 @@ async function file(request) {
     packetDocId,
     reference: await nextReference(db, actor, caseId),
   });
-  await advanceCase(request, caseRecord, { filingPending: true });
-  await recordDeed(request, caseId, "filingRequested");
+  await recordDeed(request, caseRecord, "filingRequested", { filingPending: true });
   await jobs.enqueue(db, filingJob, { firmId: actor.firmId, id: filing.id });
   return filing;
 }

@@ -11,12 +11,15 @@ import { lockAwaitedFiling, markAnswered, storeOutcome } from "./filingSql.js";
 
 /** Ends a filing and moves its locked case to match. Returns the filing. */
 export async function settleFiling(request, caseRecord, filing, outcome) {
-  await advanceCase(request, caseRecord, { filingPending: false });
-  if (outcome.status === "accepted")
-    await reviseRecord(request, caseStore, caseRecord.id, deedOf(outcome), (current) =>
-      filedChanges(current, outcome),
+  const settled = { filingPending: false };
+  if (outcome.status === "accepted") {
+    const revise = (current) => filedChanges(current, outcome);
+    await advanceCase(
+      request,
+      await reviseRecord(request, caseStore, caseRecord.id, deedOf(outcome), revise),
+      settled,
     );
-  else await recordDeed(request, caseRecord.id, deedOf(outcome));
+  } else await recordDeed(request, caseRecord, deedOf(outcome), settled);
   return storeOutcome(request.db, filing, outcome);
 }
 
@@ -48,7 +51,7 @@ export const takeLastWord = (outside, awaited, answer) =>
     const isAccepted = outcome.status === "accepted";
     await markAnswered(request.db, filing);
     if (isAccepted && wasFiled(caseRecord) && !isSameCaseNumber(caseRecord.caseNumber, outcome.caseNumber)) {
-      await recordDeed(request, caseRecord.id, "filingRepeated");
+      await recordDeed(request, caseRecord, "filingRepeated");
       await storeOutcome(request.db, filing, outcome);
     } else if (isAccepted || filing.status === "pending")
       await settleFiling(request, caseRecord, filing, outcome);

@@ -4,9 +4,9 @@ import { courtCodeFields } from "../../rules/filing/courtCodes.js";
 import { debtorText } from "../../rules/filing/debtorText.js";
 import { packetObstacle } from "../../rules/filing/filingRules.js";
 import { workflowOf } from "../cases/caseWorkflow.js";
-import { recordDeed } from "../cases/recordDeed.js";
-import { lockRequestedCase, requestedCase } from "../cases/requestedCase.js";
-import { API_HEADERS } from "../http/replies.js";
+import { recordDeed, withCaseLocked } from "../cases/recordDeed.js";
+import { requestedCase } from "../cases/requestedCase.js";
+import { sendMadeFile } from "../http/downloads.js";
 import { latestPacket } from "../packets/latestPacket.js";
 import { unsealSsns } from "../workflow/sectionStore.js";
 import { courtFiles } from "./courtPapers.js";
@@ -45,10 +45,9 @@ async function makeUploadPackage(request) {
     debtorText(workflow, codes, await unsealSsns(request, caseRecord.id));
   const files = await courtFiles(request, workflow, packet.document);
 
-  await request.db.transaction(async (db) => {
-    await lockRequestedCase({ ...request, db });
-    await recordDeed({ ...request, db }, caseRecord.id, "uploadPackageMade");
-  });
+  await withCaseLocked(request, caseRecord.id, (locked, current) =>
+    recordDeed(locked, current, "uploadPackageMade"),
+  );
   const contents = {
     "Read me first.txt": Buffer.from(
       instructions(debtor ? personSteps(files, debtor.altered) : COMPANY_STEPS),
@@ -58,7 +57,7 @@ async function makeUploadPackage(request) {
   for (const [place, { name, bytes }] of files.entries())
     contents[name in contents ? `${place} ${name}` : name] = bytes;
   // PDFs are compressed already.
-  return zipSync(contents, { level: 0 });
+  return { name: "Court upload.zip", bytes: zipSync(contents, { level: 0 }) };
 }
 
 export const uploadPackageRoute = {
@@ -66,9 +65,5 @@ export const uploadPackageRoute = {
   path: "/cases/:id/filing/package",
   permission: "fileCase",
   handle: makeUploadPackage,
-  send: (zip, _req, res) =>
-    res
-      .attachment("Court upload.zip")
-      .writeHead(200, { ...API_HEADERS, "Content-Length": zip.length })
-      .end(zip),
+  send: sendMadeFile,
 };

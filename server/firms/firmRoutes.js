@@ -1,12 +1,10 @@
 import { may } from "../../rules/permissions.js";
-import { listQuery } from "../../rules/records/listQuery.js";
+import { pagingQuery } from "../../rules/records/listQuery.js";
 import { signedInUser } from "../accounts/access.js";
 import { oldestFirstPage } from "../http/paging.js";
 import { createFirm, findInvitingFirm, joinFirm, withoutInviteCode } from "./firms.js";
 import { findFirm, listMembers, replaceInviteCode } from "./firmSql.js";
 import { changeRole, removeMember } from "./members.js";
-
-const memberListQuery = listQuery({});
 
 const adminRoutes = [
   {
@@ -18,9 +16,7 @@ const adminRoutes = [
     method: "get",
     path: "/members",
     handle: ({ db, actor, req }) =>
-      oldestFirstPage(memberListQuery(req.query), (after, count) =>
-        listMembers(db, actor.firmId, after, count),
-      ),
+      oldestFirstPage(pagingQuery(req.query), (after, count) => listMembers(db, actor.firmId, after, count)),
   },
   { method: "put", path: "/members/:userId", handle: changeRole },
   { method: "delete", path: "/members/:userId", status: 204, handle: removeMember },

@@ -1,5 +1,6 @@
 import { invitationFields } from "../../rules/accounts/invitationFields.js";
 import { validValues } from "../../rules/fields/checkFields.js";
+import { mailAnswer } from "../accounts/accountMail.js";
 import { mailJob } from "../mail/mailJob.js";
 import { findFirm } from "./firmSql.js";
 
@@ -24,6 +25,6 @@ export const invitationRoute = {
       firm.inviteCode,
     ].join("\n\n");
     await jobs.enqueue(db, mailJob, { to, subject: "Join your firm in Quittance", text });
-    return { delivery: settings.smtpUrl ? "email" : "terminal" };
+    return mailAnswer(settings);
   },
 };

@@ -1,10 +1,10 @@
+import { captionOf } from "../../rules/forms/caption.js";
 import { formById } from "../../rules/forms/officialForms.js";
 import { formatTypedMoney } from "../../rules/money.js";
 import { listInWords } from "../../rules/text.js";
 import { coverBox, drawFitted, drawTick } from "../pdf/drawing.js";
 import { flatPages, openPdf, readBoxes } from "../pdf/fillablePdf.js";
 import { embedFonts, missingLetters } from "../pdf/fonts.js";
-import { captionOf } from "./answers/caption.js";
 import { formAnswers } from "./answers/formAnswers.js";
 import { appendAttachment } from "./attachmentSheets.js";
 import { mapFitting } from "./fieldMaps.js";

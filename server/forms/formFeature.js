@@ -6,6 +6,7 @@ import { dropFile, keepFile, newStoragePath } from "../files/fileStore.js";
 import { inspectUpload, refuseIfTooHard } from "../files/inspectUpload.js";
 import { takesFile } from "../files/multipartBody.js";
 import { lockFirm } from "../firms/firmSql.js";
+import { wholeList } from "../http/paging.js";
 import { foundById } from "../records/foundById.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 import { deleteFirmForm, insertFirmForm, listHeldForms } from "./firmForms.js";
@@ -83,7 +84,7 @@ export const formFeature = {
     {
       method: "get",
       path: "/firm/forms",
-      handle: async ({ db, actor }) => ({ items: await listHeldForms(db, actor.firmId), next: null }),
+      handle: async ({ db, actor }) => wholeList(await listHeldForms(db, actor.firmId)),
     },
     ...adminRoutes.map((route) => ({ permission: "manageFirm", ...route })),
   ],

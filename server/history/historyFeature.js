@@ -1,16 +1,15 @@
 import { z } from "zod/v3";
-import { listQuery } from "../../rules/records/listQuery.js";
+import { pagingQuery } from "../../rules/records/listQuery.js";
 import { requestedCase } from "../cases/requestedCase.js";
 import { pageOf, readCursor } from "../http/paging.js";
 import { listHistory } from "./historySql.js";
 
 const LATEST_CHANGES = 8;
-const historyQuery = listQuery({});
 const entryId = z.number().int().safe();
 
 async function historyPage(request) {
   const { id } = await requestedCase(request);
-  const { cursor, limit } = historyQuery(request.req.query);
+  const { cursor, limit } = pagingQuery(request.req.query);
   const entries = await listHistory(request.db, request.actor, id, {
     beforeId: readCursor(cursor, entryId),
     count: limit + 1,

@@ -14,11 +14,12 @@ import { sendAnswer, sendProblem } from "./replies.js";
  * - `readBody(req, res, services)`: by default JSON.
  * - `release(req, services)`: clears up after a known caller's write, whatever came of it, before the answer.
  * - `send(result, req, res)`: for a GET whose answer is not JSON.
+ * What it takes and gives is described in scripts/openapi/calls/.
  *
  * `request` is the services plus `{ req, actor, params, body }`. A known caller's write runs as an
  * idempotentWrite, with `db` its transaction. Such a route may also have
  * - `prepare(request)`: slow work, done before the transaction and passed on as `prepared`.
- * - `caseIdOf(result)`: the case whose deletion takes the stored answer; by default `result.caseId`.
+ * - `caseIdOf(result, request)`: the case whose deletion takes the stored answer; by default `result.caseId`.
  * - `storedAnswer(result)`: what a repeat gets, for an answer that holds a token.
  */
 async function serve(route, services, req, res) {

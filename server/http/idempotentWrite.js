@@ -41,7 +41,7 @@ export async function idempotentWrite(route, request) {
       const answer = route.status === 204 ? undefined : JSON.stringify(result);
       const kept = storedAnswer ? JSON.stringify(storedAnswer(result)) : answer;
       // The holder of a portal link acts within one case, whose id no answer tells them.
-      const caseId = key && (actor.caseId ?? caseIdOf(result));
+      const caseId = key && (actor.caseId ?? caseIdOf(result, request));
       if (key) await keepAnswer(tx, actor, { key, fingerprint, answer: kept, caseId });
       return answer;
     });

@@ -28,6 +28,9 @@ export function pageOf(rows, limit, placeOf) {
   return { items, next };
 }
 
+/** The answer of a list that is short enough to have no pages. */
+export const wholeList = (items) => ({ items, next: null });
+
 /** A page of `rowsAfter([createdAt, id], count)`. */
 export async function oldestFirstPage({ cursor, limit }, rowsAfter) {
   const rows = await rowsAfter(readCursor(cursor, instantAndId) ?? BEFORE_ALL, limit + 1);

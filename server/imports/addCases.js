@@ -7,6 +7,7 @@ import { sectionId, sectionKind } from "../../rules/workflow/sectionKind.js";
 import { addCountedEvents } from "../calendar/countedEvents.js";
 import { indexEntry } from "../cases/caseSearchSql.js";
 import { missingAtFirst, seedChecklists } from "../documents/seedChecklist.js";
+import { recordHistories } from "../history/historySql.js";
 import { insertWork } from "../processes/applyDefaultProcess.js";
 import { listDefaultProcesses } from "../processes/processStore.js";
 import {
@@ -14,7 +15,6 @@ import {
   identityColumns,
   insertCases,
   insertDebtorSections,
-  insertHistory,
   insertIndexEntries,
 } from "./importSql.js";
 
@@ -74,8 +74,9 @@ export async function addCases(request, incoming) {
     cases.map((record) => ({ id: record.id, ...indexEntry(record) })),
   );
   await insertDebtorSections(db, actor, sections);
-  await insertHistory(db, actor, [...cases.map(caseEntry), ...sections.map(sectionEntry)]);
-  await addCountedEvents(request, cases);
+  await recordHistories(db, actor, [...cases.map(caseEntry), ...sections.map(sectionEntry)]);
   await seedChecklists(request, cases);
   await insertWork(request, work);
+  // Last, so that the database has the statements above to work on while the first deadlines are counted.
+  await addCountedEvents(request, cases);
 }

@@ -1,21 +1,22 @@
 import fs from "node:fs";
-import { readCaseFile } from "../../rules/imports/readCaseFile.js";
+import { checkCaseRows, readCaseRows } from "../../rules/imports/readCaseFile.js";
 import { Problem } from "../../rules/problems.js";
 import { readProcessFile } from "../../rules/tasks/readProcessFile.js";
 import { inBatches } from "./batches.js";
 
-const readers = {
-  process: readProcessFile,
-  cases(bytes, settings) {
-    const { cases, ...read } = readCaseFile(bytes, settings);
-    // As text, the batches reach the main thread at no cost, and it unpacks one at a time.
-    return { ...read, total: cases.length, batches: inBatches(cases).map((batch) => JSON.stringify(batch)) };
+const jobs = {
+  process: ({ path }) => readProcessFile(fs.readFileSync(path)),
+  caseRows({ path, settings }) {
+    const { rows, ...read } = readCaseRows(fs.readFileSync(path), settings);
+    // As text, the batches pass through the main thread at no cost.
+    return { ...read, total: rows.length, batches: inBatches(rows).map((batch) => JSON.stringify(batch)) };
   },
+  checkedCases: ({ batch, settings }) => checkCaseRows(JSON.parse(batch), settings),
 };
 
-export default function readCsv({ reader, path, settings }) {
+export default function runJob({ job, ...input }) {
   try {
-    return { read: readers[reader](fs.readFileSync(path), settings) };
+    return { result: jobs[job](input) };
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
     return { refusal: { ...error } };

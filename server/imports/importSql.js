@@ -26,13 +26,6 @@ export const insertDebtorSections = (db, actor, sections) =>
     select ${actor.firmId}, "caseId", 'debtor', payload, false, '{}', '{}', ${actor.displayName}
     from json_to_recordset(${JSON.stringify(sections)}) as given ("caseId" uuid, payload json)`);
 
-export const insertHistory = (db, actor, entries) =>
-  db.run(sql`
-    insert into history (firm_id, author_id, author_name, case_id, kind, record_id, action, title, changes)
-    select ${actor.firmId}, ${actor.id}, ${actor.displayName}, given.*
-    from json_to_recordset(${JSON.stringify(entries)})
-      as given ("caseId" uuid, kind text, "recordId" text, action text, title text, changes json)`);
-
 /** All of a firm's cases, oldest first, a page at a time so that no one statement is long. */
 export async function* casePages(db, actor, columns) {
   let [createdAt, id] = BEFORE_ALL;
@@ -48,11 +41,6 @@ export async function* casePages(db, actor, columns) {
 
 export const identityColumns = sql`
   id, created_at as "createdAt", debtor_name as "debtorName", chapter, district, case_number as "caseNumber"`;
-
-export const contactColumn = sql`
-  (select json_build_object('phone', payload -> 'phone', 'email', payload -> 'email', 'address', payload -> 'address')
-    from workflow_sections
-    where workflow_sections.firm_id = cases.firm_id and case_id = cases.id and section = 'debtor') as contact`;
 
 /**
  * Every row that hangs on a case is checked against the table of cases, by a plan made for the size that the table

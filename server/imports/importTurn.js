@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import sql from "sql-template-tag";
+import { keepPlansFit } from "./importSql.js";
 
 // A firm's imports and syncs take turns, so that each knows every case that the last one added. A turn spans many
 // transactions. It lapses by itself if its server stops.
@@ -8,7 +9,7 @@ import sql from "sql-template-tag";
 const ASK_AGAIN_AFTER = 200;
 const lapse = sql`clock_timestamp() + interval '30 seconds'`;
 
-/** Waits for the firm's turn to add `total` cases. Each transaction of the turn begins with `advance`. */
+/** Waits for the firm's turn to add `total` cases. `commitBatch(count, store)` runs `store(tx)` for so many of them. */
 export async function takeImportTurn(db, firmId, total) {
   const holder = randomUUID();
   const mine = sql`firm_id = ${firmId} and holder = ${holder}`;
@@ -21,10 +22,14 @@ export async function takeImportTurn(db, firmId, total) {
   while (!(await db.row(claim))) await sleep(ASK_AGAIN_AFTER);
 
   return {
-    async advance(tx, count) {
-      const isHeld = await tx.row(sql`
-        update import_turns set done = done + ${count}, expires_at = ${lapse} where ${mine} returning holder`);
-      if (!isHeld) throw new Error("The import's turn lapsed and was taken by another.");
+    async commitBatch(count, store) {
+      await db.transaction(async (tx) => {
+        const isHeld = await tx.row(sql`
+          update import_turns set done = done + ${count}, expires_at = ${lapse} where ${mine} returning holder`);
+        if (!isHeld) throw new Error("The import's turn lapsed and was taken by another.");
+        await store(tx);
+      });
+      await keepPlansFit(db);
     },
     end: () => db.rows(sql`delete from import_turns where ${mine}`),
   };

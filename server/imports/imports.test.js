@@ -128,3 +128,27 @@ test("an export runs no formula, holds no SSN, and imports again unchanged", asy
   await importAs(newcomer, exported);
   assert.equal(String(await newcomer.get("/exports/cases")), exported);
 });
+
+test("problems come in the file's order, whichever batch they are in", async () => {
+  const { admin } = await server.newFirm();
+  const file = manyCases(160).replace(/(Client (?:3|70|159)),7/g, "$1,9");
+  const { created, problems } = await importAs(admin, file);
+  assert.deepEqual([created, problems.map(({ row }) => row)], [157, [5, 72, 161]]);
+});
+
+test("the export answers its own ETag with 304 until a case or its contact details change", async () => {
+  const { admin } = await server.newFirm();
+  const path = `/cases/${(await admin.post("/cases", aCase())).id}`;
+  for (const change of [
+    () => admin.put(path, { version: 1, trustee: "R. Castellano" }),
+    () => admin.put(`${path}/workflow/debtor`, { version: 0, payload: { phone: "312-555-0142" } }),
+    () => admin.put(`${path}/workflow/debtor`, { version: 1, payload: { phone: "312-555-0143" } }),
+    () => admin.delete(path),
+  ]) {
+    const known = { "If-None-Match": (await admin.send("GET", "/exports/cases")).headers.get("ETag") };
+    const statusNow = async () => (await admin.send("GET", "/exports/cases", undefined, known)).status;
+    assert.equal(await statusNow(), 304);
+    await change();
+    assert.equal(await statusNow(), 200);
+  }
+});

@@ -3,7 +3,7 @@ import { Problem, tooLarge } from "../../rules/problems.js";
 import { takesFile } from "../files/multipartBody.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 
-const readInWorker = createWorkerPool(new URL("./csvWorker.js", import.meta.url));
+const inWorker = createWorkerPool(new URL("./csvWorker.js", import.meta.url), { youngMegabytes: 48 });
 
 export const takesCsv = takesFile({ mostBytes: limits.csv.bytes });
 
@@ -14,11 +14,9 @@ function refuseIfExhausted(error) {
     : error;
 }
 
-/** What one of csvWorker.js's readers makes of the request's file. */
-export async function readUploadedCsv({ req }, reader, settings) {
-  const { read, refusal } = await readInWorker({ reader, path: req.file.path, settings }).catch(
-    refuseIfExhausted,
-  );
+/** Runs one of csvWorker.js's jobs. */
+export async function runCsvJob(job, input) {
+  const { result, refusal } = await inWorker({ job, ...input }).catch(refuseIfExhausted);
   if (refusal) throw new Problem(refusal.status, refusal.code, refusal.detail, refusal);
-  return read;
+  return result;
 }

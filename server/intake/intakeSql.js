@@ -1,5 +1,4 @@
 import sql from "sql-template-tag";
-import { recordHistory } from "../history/historySql.js";
 
 const linkColumns = sql`
   id, case_id as "caseId", sent_by_name as "sentByName", expires_at as "expiresAt", revoked_at as "revokedAt"`;
@@ -60,7 +59,3 @@ export const insertLink = ({ db, actor }, { id, tokenHash }) =>
   db.rows(
     sql`insert into intake_links (token_hash, firm_id, intake_id) values (${tokenHash}, ${actor.firmId}, ${id})`,
   );
-
-/** `action` is one of rules/intake/intakeDeeds.js. */
-export const recordIntakeDeed = ({ db, actor }, { caseId }, action) =>
-  recordHistory(db, actor, { caseId, kind: "case", recordId: caseId, action });

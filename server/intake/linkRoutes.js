@@ -5,20 +5,19 @@ import {
   blankIntake,
   checkLinkToMail,
   intakeSummary,
-  linkMailFields,
+  mailedLinkFields,
   tokenIn,
   withNewLink,
   withoutLink,
 } from "../../rules/intake/intakeRequest.js";
 import { countOf } from "../../rules/text.js";
+import { mailAnswer } from "../accounts/accountMail.js";
 import { hashToken, newToken } from "../accounts/sessions.js";
-import { advanceCase } from "../cases/caseProgress.js";
+import { recordDeed } from "../cases/recordDeed.js";
 import { lockRequestedCase } from "../cases/requestedCase.js";
 import { mailJob } from "../mail/mailJob.js";
-import { findIntake, insertIntake, insertLink, recordIntakeDeed, updateIntake } from "./intakeSql.js";
+import { findIntake, insertIntake, insertLink, updateIntake } from "./intakeSql.js";
 import { lockRequestedIntake, requestedIntake } from "./requestedIntake.js";
-
-const mailFields = { ...linkMailFields, url: { kind: "text", label: "Link", max: 2000, required: true } };
 
 // Browsers send a fragment to no server, so the token stays out of every proxy's log.
 const linkWith = (settings, token) => `${settings.publicUrl}/portal#${token}`;
@@ -31,34 +30,28 @@ async function createLink(request) {
   const intake = withNewLink(earlier ?? blankIntake(randomUUID(), caseRecord.id), hashToken(token), actor);
   await (earlier ? updateIntake : insertIntake)(request, intake);
   await insertLink(request, intake);
-  await recordIntakeDeed(request, intake, "inviteClient");
-  await advanceCase(request, caseRecord, { happening: "inviteSent" });
+  await recordDeed(request, caseRecord, "inviteClient", { happening: "inviteSent" });
   return { ...intakeSummary(intake), url: linkWith(settings, token), isLocal: settings.isLocal };
 }
 
 async function revokeLink(request) {
-  const { intake } = await lockRequestedIntake(request);
+  const { intake, caseRecord } = await lockRequestedIntake(request);
   await updateIntake(request, withoutLink(intake));
-  if (!intake.revokedAt) await recordIntakeDeed(request, intake, "revokeInvite");
+  if (!intake.revokedAt) await recordDeed(request, caseRecord, "revokeInvite");
   return { caseId: intake.caseId };
 }
 
 async function checkMail(request) {
   await requestedIntake(request);
-  const { email, url } = validValues(mailFields, request.body);
+  const { email, url } = validValues(mailedLinkFields, request.body);
   await request.throttles.countCode(`questionnaire to ${email}`, request.req.ip);
   return { to: email, token: tokenIn(url) };
 }
 
 /** The server keeps no token, so the caller hands back the link that it was given. */
 async function mailLink(request) {
-  const {
-    db,
-    jobs,
-    settings,
-    actor,
-    prepared: { to, token },
-  } = request;
+  const { db, jobs, settings, actor } = request;
+  const { to, token } = request.prepared;
   const { intake } = await lockRequestedIntake(request);
   checkLinkToMail(intake, hashToken(token));
   const daysLeft = Math.max(1, Math.round((Date.parse(intake.expiresAt) - Date.now()) / DAY));
@@ -70,7 +63,7 @@ async function mailLink(request) {
     "It is private. Please do not forward it.",
   ].join("\n\n");
   await jobs.enqueue(db, mailJob, { to, subject: `Your questionnaire from ${intake.firmName}`, text });
-  return { caseId: intake.caseId, delivery: settings.smtpUrl ? "email" : "terminal" };
+  return { caseId: intake.caseId, ...mailAnswer(settings) };
 }
 
 export const linkRoutes = [

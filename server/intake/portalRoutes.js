@@ -11,11 +11,12 @@ import { answersInReply } from "../../rules/intake/questionnaire.js";
 import { bearerToken } from "../accounts/access.js";
 import { hashToken } from "../accounts/sessions.js";
 import { findCase, lockCase } from "../cases/caseSql.js";
+import { recordDeed } from "../cases/recordDeed.js";
 import { addDocumentFile } from "../documents/documentFiles.js";
 import { documentStore } from "../documents/documentStore.js";
 import { inspectUpload } from "../files/inspectUpload.js";
 import { takesFile } from "../files/multipartBody.js";
-import { findIntake, findIntakeByLink, recordIntakeDeed, updateIntake } from "./intakeSql.js";
+import { findIntake, findIntakeByLink, updateIntake } from "./intakeSql.js";
 
 /** The `access` of whoever holds a live link. The case comes from the link, never from the request. */
 export async function linkHolder(req, { db, throttles }) {
@@ -59,10 +60,10 @@ async function addFile(request) {
 }
 
 async function submit(request) {
-  const { intake } = await ownIntake(request);
+  const { intake, caseRecord } = await ownIntake(request);
   const submitted = asSubmitted(intake);
   await updateIntake(request, submitted);
-  if (!isHandedIn(intake)) await recordIntakeDeed(request, intake, "submitIntake");
+  if (!isHandedIn(intake)) await recordDeed(request, caseRecord, "submitIntake");
   return { status: submitted.status };
 }
 

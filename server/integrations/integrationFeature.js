@@ -1,6 +1,7 @@
 import { validValues } from "../../rules/fields/checkFields.js";
 import { connectionFields } from "../../rules/integrations/providers.js";
 import { notFound } from "../../rules/problems.js";
+import { wholeList } from "../http/paging.js";
 import { partnerAddress } from "../partners/partnerAccount.js";
 import { listIntegrations, storeCredentials } from "./integrationSql.js";
 
@@ -47,7 +48,7 @@ export const integrationFeature = {
     {
       method: "get",
       path: "/integrations",
-      handle: async (request) => ({ items: await firmIntegrations(request), next: null }),
+      handle: async (request) => wholeList(await firmIntegrations(request)),
     },
     {
       method: "put",

@@ -9,10 +9,11 @@ import { dropFile, keepFile, newStoragePath, placeOf } from "../files/fileStore.
 import { inspectUpload } from "../files/inspectUpload.js";
 import { takesFile } from "../files/multipartBody.js";
 import { readFirmProfile } from "../forms/firmProfile.js";
+import { sendMadeFile } from "../http/downloads.js";
 import { foundById } from "../records/foundById.js";
 import { versionIn } from "../records/recordRoutes.js";
 import { readPacketFacts } from "./latestPacket.js";
-import { printedFacts, runPdfJob, sendMadePdf } from "./pdfJobs.js";
+import { printedFacts, runPdfJob } from "./pdfJobs.js";
 import { firmFileRows, lockLibrary, templateRows } from "./templateSql.js";
 
 const ALL = "/packet-files";
@@ -64,7 +65,7 @@ async function remove(request) {
 
 async function factsOfCase(request, caseId) {
   const { db, actor } = request;
-  const caseRecord = await requestedCase({ ...request, params: { id: String(caseId) } });
+  const caseRecord = await requestedCase({ ...request, params: { id: caseId } });
   const firm = await readFirmProfile(db, actor.firmId);
   const attorney = signingAttorney(firm.attorneys, { userId: actor.id });
   return printedFacts(await readPacketFacts(request, caseRecord), firm, attorney);
@@ -85,7 +86,7 @@ async function preview(request) {
 export const firmFileRoutes = [
   { method: "post", path: ALL, permission, status: 201, ...takesFile(), prepare: inspect, handle: add },
   { method: "get", path: ONE, permission, handle: requestedFile },
-  { method: "get", path: `${ONE}/preview`, permission, handle: preview, send: sendMadePdf },
+  { method: "get", path: `${ONE}/preview`, permission, handle: preview, send: sendMadeFile },
   { method: "put", path: ONE, permission, handle: save },
   { method: "delete", path: ONE, permission, status: 204, handle: remove },
 ];

@@ -6,12 +6,12 @@ import { addDocumentFile } from "../documents/documentFiles.js";
 import { documentStore } from "../documents/documentStore.js";
 import { inspectUpload } from "../files/inspectUpload.js";
 import { takesFile } from "../files/multipartBody.js";
+import { sendMadeFile } from "../http/downloads.js";
 import { deleteRecord } from "../records/versionedWrite.js";
 import { firmFileRoutes } from "./firmFileRoutes.js";
 import { latestPacket } from "./latestPacket.js";
 import { makePacketRoute } from "./makePacket.js";
 import { findPacket, setChecklistKey } from "./packetSql.js";
-import { sendMadePdf } from "./pdfJobs.js";
 import { captionedForm, ssnStatement, trusteePacket } from "./separateFiles.js";
 import { templateRoutes } from "./templateRoutes.js";
 
@@ -46,7 +46,7 @@ const madePdfRoute = (ending, make) => ({
   method: "get",
   path: `${PACKET}/${ending}`,
   handle: async (request) => make(request, await requestedCase(request)),
-  send: sendMadePdf,
+  send: sendMadeFile,
 });
 
 async function fromBlank(form, making) {
@@ -65,7 +65,7 @@ export const packetFeature = {
       return fromBlank(form, ssnStatement(request, caseRecord));
     }),
     madePdfRoute("trustee", (request, caseRecord) =>
-      trusteePacket(request, caseRecord, request.req.query.templateId),
+      trusteePacket(request, caseRecord, request.req.query.templateId || null),
     ),
     madePdfRoute("forms/:formId", (request, caseRecord) => {
       const form = publicForm(request.params.formId);

@@ -248,3 +248,15 @@ test(
     assert.ok(pages.includes((await pageTexts(aSample("owner-password-only.pdf").bytes))[0]));
   },
 );
+
+test("typeset pages give no value to collateral that nobody has valued, and list creditors as the forms do", async () => {
+  const { id: caseId } = await withoutForms.post("/cases", aCase());
+  const loan = { caseId, amountCents: 777_700, secured: true, collateralDescription: "Pontoon boat" };
+  for (const creditorName of ["Marina 10", "Marina 9"])
+    await withoutForms.post("/debts", { ...loan, creditorName });
+  const { id } = await withoutForms.post(`/cases/${caseId}/packet`, {});
+  const pages = await pageTexts(await withoutForms.get(`/cases/${caseId}/documents/${id}/file`));
+  const page = pages.find((text) => text.includes("Pontoon boat"));
+  assert.match(page, /Marina 9.*Value to complete.*Marina 10/);
+  assert.doesNotMatch(page, /Worth|unsecured/);
+});

@@ -5,7 +5,6 @@ import { invalid, tooLarge } from "../../rules/problems.js";
 import { formatCount } from "../../rules/text.js";
 import { previewOf } from "../documents/documentFiles.js";
 import { refuseIfTooHard } from "../files/inspectUpload.js";
-import { API_HEADERS } from "../http/replies.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 
 const inWorker = createWorkerPool(new URL("./packetWorker.js", import.meta.url), {
@@ -46,10 +45,3 @@ export function checkRoomForFiles(files) {
     );
   }
 }
-
-/** A route's `send`, for a PDF made on request: `{ name, bytes }`. */
-export const sendMadePdf = ({ name, bytes }, _req, res) =>
-  res
-    .attachment(name)
-    .writeHead(200, { ...API_HEADERS, "Content-Length": bytes.length })
-    .end(bytes);

@@ -4,11 +4,10 @@ import { trusteeItems } from "../../rules/packets/packetDocuments.js";
 import { partsInCase, partWords } from "../../rules/packets/packetParts.js";
 import { chosenTemplate } from "../../rules/packets/packetTemplates.js";
 import { invalid } from "../../rules/problems.js";
-import { sectionId, sectionKind } from "../../rules/workflow/sectionKind.js";
+import { recordSsnUse, withCaseLocked } from "../cases/recordDeed.js";
 import { placeOf } from "../files/fileStore.js";
 import { listFirmForms } from "../forms/firmForms.js";
 import { readFirmProfile } from "../forms/firmProfile.js";
-import { recordHistory } from "../history/historySql.js";
 import { unsealSsns } from "../workflow/sectionStore.js";
 import { readPacketFacts } from "./latestPacket.js";
 import { findPacket } from "./packetSql.js";
@@ -52,13 +51,7 @@ export async function ssnStatement(request, caseRecord) {
     part: { source: "filled", id: SSN_FORM.id, title: SSN_FORM.title, place },
     facts: { ...facts, ssns: await unsealSsns(request, caseId) },
   });
-  const deed = {
-    caseId,
-    kind: sectionKind.name,
-    recordId: sectionId(caseId, "debtor"),
-    action: "makeSsnStatement",
-  };
-  await db.transaction((tx) => recordHistory(tx, actor, deed));
+  await withCaseLocked(request, caseId, (locked) => recordSsnUse(locked, caseRecord, "makeSsnStatement"));
   return { ...file, formId: SSN_FORM.id };
 }
 

@@ -6,6 +6,7 @@ import { invalid } from "../../rules/problems.js";
 import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
 import { listFirmForms } from "../forms/firmForms.js";
 import { readFirmProfile } from "../forms/firmProfile.js";
+import { wholeList } from "../http/paging.js";
 import { foundById } from "../records/foundById.js";
 import { versionIn } from "../records/recordRoutes.js";
 import { firmFileRows, listTemplates, lockLibrary, templateRows } from "./templateSql.js";
@@ -18,8 +19,7 @@ const permission = "manageTemplates";
 async function list({ db, actor }) {
   const { attorneys } = await readFirmProfile(db, actor.firmId);
   return {
-    items: await listTemplates(db, actor),
-    next: null,
+    ...wholeList(await listTemplates(db, actor)),
     files: (await firmFileRows.list(db, actor, {})).map(fileSummary),
     blanks: (await listFirmForms(db, actor.firmId)).map(({ formId, edition }) => ({ formId, edition })),
     attorneys: attorneys.map(({ id, name }) => ({ id, name })),

@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { builtInTemplates } from "../../rules/packets/builtInTemplates.js";
+import { lockFirm } from "../firms/firmSql.js";
 import { caseRecordSql } from "../records/caseRecordSql.js";
 import { nextStamp, stampColumns } from "../records/stampSql.js";
 
@@ -58,5 +59,4 @@ export const firmFileRows = {
 };
 
 /** Makes a firm's changes to templates and PDFs take turns, so that no template names a PDF that has just gone. */
-export const lockLibrary = (db, actor) =>
-  db.rows(sql`select from firms where id = ${actor.firmId} for no key update`);
+export const lockLibrary = (db, actor) => lockFirm(db, actor.firmId);

@@ -6,7 +6,6 @@ import { cleanLine } from "../../rules/text.js";
 import { fullName } from "../../rules/workflow/names.js";
 import { addCases, knownCases, remember, withNewId } from "../imports/addCases.js";
 import { inBatches } from "../imports/batches.js";
-import { keepPlansFit } from "../imports/importSql.js";
 import { takeImportTurn } from "../imports/importTurn.js";
 import { insertLinks, listDeletedMarks, listLinks } from "./practiceSql.js";
 
@@ -75,15 +74,13 @@ export async function takeInRecords(services, source, records) {
     const place = await casePlacer({ ...services, actor }, links);
     for (const batch of inBatches(records.filter(({ partnerId }) => !taken.has(partnerId)))) {
       const placed = batch.map(place);
-      await db.transaction(async (tx) => {
-        await turn.advance(tx, batch.length);
+      await turn.commitBatch(batch.length, async (tx) => {
         await addCases(
           { ...services, actor, db: tx },
           placed.filter(({ isNew }) => isNew),
         );
         await insertLinks(tx, source, placed);
       });
-      await keepPlansFit(db);
     }
   } finally {
     await turn.end();

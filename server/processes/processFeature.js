@@ -1,6 +1,7 @@
 import { processNameFrom } from "../../rules/tasks/processKind.js";
 import { lockFirm } from "../firms/firmSql.js";
-import { readUploadedCsv, takesCsv } from "../imports/uploadedCsv.js";
+import { wholeList } from "../http/paging.js";
+import { runCsvJob, takesCsv } from "../imports/uploadedCsv.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { createRecord } from "../records/versionedWrite.js";
 import { applyDefaultProcess } from "./applyDefaultProcess.js";
@@ -11,10 +12,10 @@ const uploadRoute = {
   path: "/imports/processes",
   status: 201,
   ...takesCsv,
-  prepare: (request) => readUploadedCsv(request, "process"),
+  prepare: ({ req }) => runCsvJob("process", { path: req.file.path }),
   async handle(request) {
     const { unusedColumns, ...lists } = request.prepared;
-    const name = request.body.name ?? processNameFrom(request.body.file.name);
+    const name = request.body.name || processNameFrom(request.body.file.name);
     return { ...(await createRecord(request, processStore, { ...lists, name })), unusedColumns };
   },
 };
@@ -34,7 +35,7 @@ export const processFeature = {
     {
       method: "get",
       path: "/processes",
-      handle: async ({ db, actor }) => ({ items: await processStore.list(db, actor, {}), next: null }),
+      handle: async ({ db, actor }) => wholeList(await processStore.list(db, actor, {})),
     },
     ...recordRoutes(processStore),
     uploadRoute,

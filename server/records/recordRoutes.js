@@ -1,4 +1,4 @@
-import { idFilter, listQuery } from "../../rules/records/listQuery.js";
+import { caseRecordsQuery } from "../../rules/records/listQuery.js";
 import { oldestFirstPage } from "../http/paging.js";
 import { foundById } from "./foundById.js";
 import { createRecord, deleteRecord, updateRecord } from "./versionedWrite.js";
@@ -34,8 +34,6 @@ export function recordRoutes(store) {
     },
   ];
 }
-
-const caseRecordsQuery = listQuery({ caseId: idFilter });
 
 /** The list of a store's records, oldest first: one case's, or the whole firm's. */
 export const listRoute = (store) => ({

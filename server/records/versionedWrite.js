@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { statusMoveBetween } from "../../rules/history/statusMoves.js";
 import { listChanges } from "../../rules/patches.js";
 import { invalid, notFound } from "../../rules/problems.js";
 import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
 import { lockCase } from "../cases/caseSql.js";
-import { recordHistory } from "../history/historySql.js";
+import { recordHistories, recordHistory } from "../history/historySql.js";
 
 /*
  * The one routine for every write of a versioned record. It runs inside an idempotentWrite's transaction: lock,
@@ -11,8 +12,8 @@ import { recordHistory } from "../history/historySql.js";
  *
  * A store is the SQL of one kind of record: `{ kind, find, lock, insert, update, remove }`, each called with
  * `(db, actor, …, request)`. `insert` returns nothing when the id is taken. An optional
- * `afterWrite(request, { before, after, caseRecord })` does what follows from a write, and may return a fresher
- * copy of the record.
+ * `afterWrite(request, { before, after, caseRecord })` does what follows from a write, and returns the case if it may
+ * have changed that.
  */
 
 async function lockLinkedCase({ db, actor }, caseId) {
@@ -30,22 +31,35 @@ async function lockRecord({ db, actor }, { kind, find, lock }, id) {
   return { before, caseRecord };
 }
 
-async function finishWrite(request, store, action, write) {
-  const { kind } = store;
-  const { before, after } = write;
+function historyEntry(kind, action, { before, after }, statusMove) {
   const record = after ?? before;
   const changes = listChanges(before ? kind.valuesOf(before) : {}, after ? kind.valuesOf(after) : {});
+  const subject = { kind: kind.name, recordId: record.id, caseId: kind.caseIdOf(record) };
+  return { ...subject, action, title: kind.titleOf(record, changes), changes, statusMove };
+}
+
+async function finishWrite(request, store, action, write) {
+  const { db, actor } = request;
+  const { kind } = store;
+  const { before, after, caseRecord } = write;
+  const caseNow = await store.afterWrite?.(request, write);
+  const isWithinCase = Boolean(kind.fields.caseId);
   // A deleted case takes its history with it.
-  if (changes.length > 0 && (after || kind.fields.caseId)) {
-    const subject = {
-      kind: kind.name,
-      recordId: record.id,
-      caseId: kind.caseIdOf(record),
-      title: kind.titleOf(record, changes),
-    };
-    await recordHistory(request.db, request.actor, { ...subject, action, changes });
+  if (!after && !isWithinCase) return before;
+
+  const entry = historyEntry(kind, action, write, statusMoveBetween(caseRecord ?? after, caseNow));
+  if (entry.changes.length || entry.statusMove) {
+    // A record that leaves a case is in that case's history too.
+    const formerCaseId = before?.caseId ?? entry.caseId;
+    for (const caseId of new Set([formerCaseId, entry.caseId ?? formerCaseId]))
+      await recordHistory(db, actor, { ...entry, caseId });
   }
-  return (await store.afterWrite?.(request, write)) ?? record;
+  return isWithinCase ? (after ?? before) : (caseNow ?? after);
+}
+
+function newRecord(kind, id, input, context) {
+  const values = kind.check(null, input, context);
+  return { id, ...values, ...kind.derive(null, values) };
 }
 
 export async function createRecord(request, store, input) {
@@ -55,10 +69,25 @@ export async function createRecord(request, store, input) {
   const id = checkNewId(input.id ?? randomUUID());
   const caseRecord =
     kind.fields.caseId && input.caseId ? await lockLinkedCase(request, input.caseId) : undefined;
-  const values = kind.check(null, input, { actor, caseRecord });
-  const after = await store.insert(db, actor, { id, ...values, ...kind.derive(null, values) }, request);
+  const after = await store.insert(db, actor, newRecord(kind, id, input, { actor, caseRecord }), request);
   if (!after) throw idTaken(kind);
   return finishWrite(request, store, "create", { before: null, after, caseRecord });
+}
+
+/** Adds any number of records to a locked case in a few statements, through the store's `insertAll`. */
+export async function createRecords(request, store, caseRecord, inputs) {
+  if (!inputs.length) return;
+  const { db, actor } = request;
+  const { kind } = store;
+  const records = inputs.map((input) => newRecord(kind, input.id, input, { actor, caseRecord }));
+  if ((await store.insertAll(db, actor, records)).length < records.length) throw idTaken(kind);
+
+  const writes = records.map((after) => ({ before: null, after, caseRecord }));
+  const statusMove = statusMoveBetween(caseRecord, await store.afterWrite?.(request, writes.at(-1)));
+  const entries = writes.map((write) =>
+    historyEntry(kind, "create", write, write === writes.at(-1) ? statusMove : null),
+  );
+  await recordHistories(db, actor, entries);
 }
 
 /** Saves what `revise(current, caseRecord)` changes, as an action with a name of its own in the history. */

@@ -1,8 +1,7 @@
 import sql from "sql-template-tag";
 import { taskKind } from "../../rules/tasks/taskKind.js";
-import { quietStamp } from "../calendar/eventSql.js";
 import { caseRecordSql } from "../records/caseRecordSql.js";
-import { nextStamp, stampColumns } from "../records/stampSql.js";
+import { nextStamp, quietStamp, stampColumns } from "../records/stampSql.js";
 
 const columns = sql`
   id, case_id as "caseId", title, due_at as "dueAt", done, template_id as "templateId", anchor,

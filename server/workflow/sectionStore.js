@@ -53,7 +53,7 @@ export const sectionStore = {
     const reviewed = await request.db.rows(sql`
       select section from workflow_sections where ${inCase(request.actor, caseRecord.id)} and reviewed`);
     const workflowStep = workflowStepAfter(reviewed.map(({ section }) => section));
-    await advanceCase(request, caseRecord, { happening: "dataEntered", workflowStep });
+    return advanceCase(request, caseRecord, { happening: "dataEntered", workflowStep });
   },
 };
 

@@ -1,8 +1,8 @@
 import { validValues } from "../../rules/fields/checkFields.js";
-import { sectionId, sectionKind } from "../../rules/workflow/sectionKind.js";
+import { sectionId } from "../../rules/workflow/sectionKind.js";
 import { noSsnSaved, showSsnActions, showSsnFields } from "../../rules/workflow/sectionSsns.js";
+import { recordSsnUse } from "../cases/recordDeed.js";
 import { lockRequestedCase, requestedCase } from "../cases/requestedCase.js";
-import { recordHistory } from "../history/historySql.js";
 import { updateRecord } from "../records/versionedWrite.js";
 import { sectionStore, unsealSsns } from "./sectionStore.js";
 
@@ -17,16 +17,12 @@ async function saveSection(request) {
 }
 
 async function showSsn(request) {
-  const { id: caseId } = await lockRequestedCase(request);
+  const caseRecord = await lockRequestedCase(request);
+  const { id: caseId } = caseRecord;
   const { person } = validValues(showSsnFields, request.body);
   const ssn = (await unsealSsns(request, caseId))[person];
   if (!ssn) throw noSsnSaved();
-  await recordHistory(request.db, request.actor, {
-    caseId,
-    kind: sectionKind.name,
-    recordId: sectionId(caseId, "debtor"),
-    action: showSsnActions[person],
-  });
+  await recordSsnUse(request, caseRecord, showSsnActions[person]);
   return { caseId, ssn };
 }
 

@@ -1,18 +1,14 @@
 import { mapValues } from "../../../rules/fields/fieldTree.js";
-import { joined } from "../../../rules/forms/printedText.js";
-import { sumOf } from "../../../rules/money.js";
+import { isWholeAddress, joined } from "../../../rules/forms/printedText.js";
+import { debtsOfClass, fromAToZ, owedOn, printedCollateral } from "../../../rules/forms/scheduledDebts.js";
 import { totalsByLine } from "../../../rules/workflow/formLines.js";
-import { collateralOf, debtClassOf, largestFirst, priorityPartOf } from "../../../rules/workflow/totals.js";
+import { debtClassOf, priorityPartOf } from "../../../rules/workflow/totals.js";
 import { entryGaps, reviewOf } from "./wording.js";
 
 // Forms 106D and 106E/F.
 
 const PRIORITY_LINES = { support: "6a", tax: "6b", intoxication: "6c", other: "6d" };
 const NONPRIORITY_LINES = { studentLoan: "6f", divorce: "6g", pensionPlan: "6h", other: "6i" };
-
-const alphabet = new Intl.Collator("en", { numeric: true });
-const owed = (debts) => sumOf(debts, ({ amountCents }) => amountCents);
-const inClass = (debts, debtClass) => debts.filter((debt) => debtClassOf(debt) === debtClass);
 
 const printedAddress = (address) => ({
   ...address,
@@ -21,9 +17,9 @@ const printedAddress = (address) => ({
 });
 
 /** One class of debts from A to Z, numbered under the form's line. */
-const entriesOf = ({ debts }, debtClass, line, more) =>
-  inClass(debts, debtClass)
-    .sort((a, b) => alphabet.compare(a.creditorName, b.creditorName) || largestFirst(a, b))
+const entriesOf = (workflow, debtClass, line, more) =>
+  debtsOfClass(workflow, debtClass)
+    .sort(fromAToZ)
     .map((debt, index) => ({
       ...debt,
       line: `${line}.${index + 1}`,
@@ -55,8 +51,7 @@ const continued = (page, room, entries) => [
   ...repeated(page + 1, 3, entries.slice(room)),
 ];
 
-const lacksAddress = ({ address: { street, city, state, zip, country } }) =>
-  !(street && city && (country || (state && zip)));
+const lacksAddress = ({ address }) => !isWholeAddress(address);
 
 const claimGaps = (entries, lacks) => [
   ...entryGaps(entries, {
@@ -73,22 +68,16 @@ const claimGaps = (entries, lacks) => [
 
 export function securedClaimAnswers({ workflow }) {
   const review = reviewOf(workflow, "debts");
-  const entries = entriesOf(workflow, "secured", 2, (debt) => {
-    const collateral = collateralOf(debt, workflow);
-    const isValued = Number.isInteger(
-      workflow.assets[debt.collateralId]?.valueCents ?? debt.collateralValueCents,
-    );
-    return {
-      collateral: isValued ? collateral : { title: collateral.title },
-      hasOtherLien: Boolean(debt.otherLien),
-    };
-  });
+  const entries = entriesOf(workflow, "secured", 2, (debt) => ({
+    collateral: printedCollateral(debt, workflow),
+    hasOtherLien: Boolean(debt.otherLien),
+  }));
   const claimSheets = continued(0, 2, entries).map(({ page, answers: { rows } }, index, all) => ({
     page,
     answers: {
       rows,
-      pageTotal: review.amount(owed(rows)),
-      total: index === all.length - 1 ? owed(entries) : null,
+      pageTotal: review.amount(owedOn(rows)),
+      total: index === all.length - 1 ? owedOn(entries) : null,
     },
   }));
   return {
@@ -107,13 +96,13 @@ export function securedClaimAnswers({ workflow }) {
 }
 
 /** Form 106E/F's line 6. It counts the whole of a claim in Part 1, even where only some of it has priority. */
-export function unsecuredTotals({ debts }) {
+export function unsecuredTotals(workflow) {
   function part(debtClass, lines, kindName, totalLine) {
-    const claims = inClass(debts, debtClass);
+    const claims = debtsOfClass(workflow, debtClass);
     return [
       ...Object.values(lines).map((line) => [line, 0]),
       ...claims.map((debt) => [lines[debt[kindName] ?? "other"], debt.amountCents]),
-      [totalLine, owed(claims)],
+      [totalLine, owedOn(claims)],
     ];
   }
   return totalsByLine([

@@ -1,7 +1,7 @@
 import { PDFName, rgb } from "@cantoo/pdf-lib";
+import { captionOf } from "../../../rules/forms/caption.js";
 import { caseValueNamed, likelyMatch } from "../../../rules/packets/caseValues.js";
 import { cleanLine, countOf, listInWords } from "../../../rules/text.js";
-import { captionOf } from "../../forms/answers/caption.js";
 import { appendAttachment } from "../../forms/attachmentSheets.js";
 import { drawFitted, drawLine, drawTick } from "../../pdf/drawing.js";
 import { openPdf, readBoxes } from "../../pdf/fillablePdf.js";

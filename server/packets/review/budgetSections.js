@@ -1,5 +1,5 @@
+import { addressInLine, joined } from "../../../rules/forms/printedText.js";
 import { sumOf } from "../../../rules/money.js";
-import { addressInLine } from "../../../rules/packets/caseValues.js";
 import { companyExpenseFields, expenseLineFields } from "../../../rules/workflow/expenseFields.js";
 import {
   companyIncomeFields,
@@ -15,7 +15,7 @@ import {
   monthlyBudget,
   securedPayments,
 } from "../../../rules/workflow/totals.js";
-import { amountColumn, amountTable, dollars, entry, joined } from "./cells.js";
+import { amountColumn, amountTable, dollars, entry } from "./cells.js";
 import { answerTables } from "./debtorSection.js";
 
 const EARNERS = { debtor: "Debtor", spouse: "Spouse" };
@@ -70,7 +70,7 @@ export function incomeSection(workflow) {
         columns: [{ title: "Employer" }, { title: "Occupation", width: 150 }, amountColumn("Whose job")],
         rows: Object.values(workflow.income.jobs).map((job) => [
           entry(job.employer, addressInLine(job.address)),
-          joined([job.occupation, job.timeThere], ", "),
+          joined([job.occupation, job.timeThere]),
           EARNERS[earnerOf(job)],
         ]),
       },

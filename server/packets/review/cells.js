@@ -1,3 +1,4 @@
+import { joined } from "../../../rules/forms/printedText.js";
 import { formatTypedMoney } from "../../../rules/money.js";
 
 // What the typeset sections share. A section is data for `section` in pdf/blocks.js.
@@ -6,7 +7,7 @@ export const dollars = (cents) => (cents === null ? "" : formatTypedMoney(cents)
 
 export const amountColumn = (title) => ({ title, width: 76, align: "right" });
 
-export const joined = (parts, between = " · ") => parts.filter(Boolean).join(between);
+export const dotted = (parts) => joined(parts, " · ");
 
 /** A name over its details. */
 export const entry = (name, ...details) => [["strong", name], ...details.map((detail) => ["note", detail])];

@@ -1,31 +1,30 @@
 import { debtFields } from "../../../rules/debts/debtFields.js";
 import { districtById } from "../../../rules/districts.js";
 import { displayValue } from "../../../rules/fields/valueKinds.js";
+import { addressInLine } from "../../../rules/forms/printedText.js";
+import { debtsOfClass, fromAToZ, owedOn, printedCollateral } from "../../../rules/forms/scheduledDebts.js";
 import { sumOf } from "../../../rules/money.js";
-import { addressInLine } from "../../../rules/packets/caseValues.js";
 import { matrixEntries } from "../../../rules/packets/creditorMatrix.js";
 import { countOf, formatCount } from "../../../rules/text.js";
-import { collateralOf, debtClassOf, debtTotals, priorityPartOf } from "../../../rules/workflow/totals.js";
-import { amountColumn, dollars, entry, joined } from "./cells.js";
+import { debtTotals, priorityPartOf } from "../../../rules/workflow/totals.js";
+import { amountColumn, dollars, dotted, entry } from "./cells.js";
 
 const NUMBER_COLUMN = { title: "No.", width: 28 };
 const MARKS = ["contingent", "unliquidated", "disputed", "isCommunity", "subjectToOffset"];
 const LIENS = { agreedLien: "Agreed lien", statutoryLien: "Statutory lien", judgmentLien: "Judgment lien" };
 
-const { compare } = new Intl.Collator("en-US");
 const chosen = (debt, name) => displayValue(debtFields[name], debt[name]);
-const owed = (debts) => dollars(sumOf(debts, (debt) => debt.amountCents));
+const owed = (debts) => dollars(owedOn(debts));
 
-const debtsOfClass = ({ debts }, name) =>
-  debts.filter((debt) => debtClassOf(debt) === name).sort((a, b) => compare(a.creditorName, b.creditorName));
+const listed = (workflow, debtClass) => debtsOfClass(workflow, debtClass).sort(fromAToZ);
 
 const party = (name, { address, accountLast4 }) =>
   entry(name, addressInLine(address), accountLast4 && `Account ending ${accountLast4}`);
 
 const claim = (debt, nature, ...details) => [
   ["body", nature],
-  ["note", joined([...details, debt.incurred && `Incurred ${debt.incurred}`, chosen(debt, "owedBy")])],
-  ["note", joined(MARKS.map((mark) => debt[mark] && debtFields[mark].label))],
+  ["note", dotted([...details, debt.incurred && `Incurred ${debt.incurred}`, chosen(debt, "owedBy")])],
+  ["note", dotted(MARKS.map((mark) => debt[mark] && debtFields[mark].label))],
 ];
 
 const debtRows = (debts, cellsOf) =>
@@ -44,13 +43,14 @@ function othersToNotify(debts) {
 }
 
 export function securedSection(workflow) {
-  const debts = debtsOfClass(workflow, "secured");
-  const collaterals = new Map(debts.map((debt) => [debt, collateralOf(debt, { ...workflow, debts })]));
+  const debts = listed(workflow, "secured");
+  const collaterals = new Map(debts.map((debt) => [debt, printedCollateral(debt, { ...workflow, debts })]));
   function cellsOf(debt) {
     const { title, valueCents, unsecuredCents } = collaterals.get(debt);
+    const worth = valueCents === undefined ? "Value to complete" : `Worth ${dollars(valueCents)}`;
     const liens = Object.entries(LIENS).map(([name, words]) => debt[name] && words);
     return [
-      claim(debt, title, `Worth ${dollars(valueCents)}`, debt.description, ...liens, debt.otherLien),
+      claim(debt, title, worth, debt.description, ...liens, debt.otherLien),
       [
         ["body", dollars(debt.amountCents)],
         ["note", unsecuredCents > 0 && `${dollars(unsecuredCents)} unsecured`],
@@ -89,7 +89,7 @@ function unsecuredCells(debt) {
 }
 
 export function unsecuredSection(workflow) {
-  const [priority, others] = [debtsOfClass(workflow, "priority"), debtsOfClass(workflow, "unsecured")];
+  const [priority, others] = [listed(workflow, "priority"), listed(workflow, "unsecured")];
   const totals = debtTotals(workflow);
   const tableOf = (heading, debts) => ({
     heading,

@@ -1,8 +1,7 @@
 import { isAsked } from "../../../rules/fields/checkFields.js";
 import { displayValue } from "../../../rules/fields/valueKinds.js";
-import { addressInLine } from "../../../rules/packets/caseValues.js";
+import { addressInLine, joined } from "../../../rules/forms/printedText.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
-import { joined } from "./cells.js";
 
 const UNANSWERED = [["warning", "To complete"]];
 

@@ -1,11 +1,11 @@
 import { displayValue } from "../../../rules/fields/valueKinds.js";
+import { addressInLine } from "../../../rules/forms/printedText.js";
 import { sumOf } from "../../../rules/money.js";
-import { addressInLine } from "../../../rules/packets/caseValues.js";
 import { assetClasses, categoryOf } from "../../../rules/workflow/assetCategories.js";
 import { addressOfAsset, assetTitle } from "../../../rules/workflow/assetFields.js";
 import { stepNamed } from "../../../rules/workflow/steps.js";
 import { assetTotals, debtTotals, liensOn, monthlyBudget } from "../../../rules/workflow/totals.js";
-import { amountColumn, amountTable, dollars, entry, joined } from "./cells.js";
+import { amountColumn, amountTable, dollars, dotted, entry } from "./cells.js";
 
 const assetFields = stepNamed("assets").fields.assets.fields;
 const IN_TITLE_OR_COLUMN = ["isHome", "address", "make", "model", "year", "valueCents"];
@@ -24,7 +24,7 @@ function assetRow([id, asset], workflow) {
     .filter((detail) => detail !== title);
   const town = addressInLine({ ...addressOfAsset(asset, workflow.debtor), street: null });
   const liens = sumOf(liensOn(id, workflow), (debt) => debt.amountCents);
-  return [entry(title, town, joined(details)), dollars(liens || null), dollars(asset.valueCents)];
+  return [entry(title, town, dotted(details)), dollars(liens || null), dollars(asset.valueCents)];
 }
 
 export function propertySection(workflow) {

@@ -1,5 +1,5 @@
-import { districtById } from "../../../rules/districts.js";
-import { fullName } from "../../../rules/workflow/names.js";
+import { districtById } from "../districts.js";
+import { fullName } from "../workflow/names.js";
 
 const nameOf = (person, nameInCase) => (person.firstName && person.lastName ? fullName(person) : nameInCase);
 

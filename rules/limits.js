@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024;
 export const limits = {
   jsonBytes: MEGABYTE,
   jsonDepth: 20,
+  writesInBatch: 50,
   upload: { bytes: 25 * MEGABYTE, megapixels: 100, pages: 2000 },
   blankFormBytes: 10 * MEGABYTE,
   csv: { bytes: 10 * MEGABYTE, rows: 20_000, columns: 500 },

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/accountRoutes.js";
+import { batchRoute } from "./batch/batchRoute.js";
 import { calendarFeature } from "./calendar/calendarFeature.js";
 import { caseRoutes } from "./cases/caseRoutes.js";
 import { creditFeature } from "./credit/creditFeature.js";
@@ -44,6 +45,7 @@ export const features = [
   taskFeature,
   packetFeature,
   historyFeature,
+  { routes: [batchRoute] },
   { routes: [healthRoute, ...accountRoutes, ...firmRoutes, invitationRoute], jobs: [mailJob, tidyJob] },
   formFeature,
   integrationFeature,

@@ -1,3 +1,4 @@
+import { writesIn } from "../../rules/batch.js";
 import { demand } from "../../rules/permissions.js";
 import { invalid, Problem } from "../../rules/problems.js";
 import { memoryFeatures } from "./memoryFeatures.js";
@@ -62,16 +63,17 @@ export function createMemoryServer({ onCode }) {
     return answer;
   }
 
-  return {
-    state,
-    /** Gives `{ status, body }` for `{ method, path, query, body, token, key }`. */
-    handle(call) {
-      try {
-        return serve(call);
-      } catch (error) {
-        if (!(error instanceof Problem)) throw error;
-        return { status: error.status, body: copyOf({ ...error }) };
-      }
-    },
-  };
+  /** Gives `{ status, body }` for `{ method, path, query, body, token, key }`. */
+  function handle(call) {
+    try {
+      if (call.path !== "/batch") return serve(call);
+      const writes = writesIn(call.body).map((write) => ({ ...write, token: call.token }));
+      return { status: 200, body: { answers: writes.map(handle) } };
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      return { status: error.status, body: copyOf({ ...error }) };
+    }
+  }
+
+  return { state, handle };
 }

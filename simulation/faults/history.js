@@ -69,7 +69,11 @@ export async function playHistory(server, seed, { without } = {}) {
     return false;
   }
 
-  for (const device of devices) await device.start();
+  for (const device of devices) {
+    // Queues stay short here, so half of the devices batch any two edits.
+    if (!without) device.smallestBatch = dice.pick([undefined, 2]);
+    await device.start();
+  }
   await refreshAll([dashboardRead(await seedCase(observer, kinds))]);
   const mischiefs = devices.map((device) => createMischief({ device, dice, clock }));
   if (without) for (const device of devices) withoutSafeguard[without](device, clock);

@@ -43,6 +43,7 @@ export function createDevice({ server, member, clock, random = () => 0.5 }) {
     aroundStorage: (_name, call) => call(),
     clockError: 0,
     cacheBudget: undefined,
+    smallestBatch: undefined,
 
     name: member.user.displayName,
     disk: createDisk(),
@@ -109,6 +110,7 @@ export function createDevice({ server, member, clock, random = () => 0.5 }) {
       newId: randomUUID,
       currentUser: () => member.user,
       cacheBudget: device.cacheBudget,
+      smallestBatch: device.smallestBatch,
     });
     const workspace = await opening;
     ifAlive(() => (device.workspace = workspace));

@@ -21,9 +21,16 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
       return work();
     });
 
-  /** Acts on an entry as it now is, unless it was sent or dropped in the meantime. */
-  const ifStillFirst = (entry, work) =>
-    exclusively(() => (siblingsOf(entry)[0]?.id === entry.id ? work(siblingsOf(entry)[0]) : undefined));
+  /** An entry as it now is, unless it was sent or dropped in the meantime. */
+  const stillFirst = (entry) => (siblingsOf(entry)[0]?.id === entry.id ? siblingsOf(entry)[0] : undefined);
+
+  /** Works on different records side by side. The lock is held until all have ended, well or not. */
+  const eachExclusively = (items, work) =>
+    exclusively(async () => {
+      const results = items.map(work);
+      await Promise.allSettled(results);
+      return Promise.all(results);
+    });
 
   /** The version that an edit builds on: the one its author saw, moved past this device's own writes only. */
   function movedVersion(edit) {
@@ -87,6 +94,20 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
     });
   }
 
+  async function claim(entry) {
+    const current = stillFirst(entry);
+    if (!current || current.refusal) return [];
+    if (!current.sent) await store.write({ ...current, sent: true, baseVersion: movedVersion(current) });
+    return stillFirst(entry);
+  }
+
+  async function conclude({ entry, record, refusal }) {
+    const current = stillFirst(entry);
+    if (!current) return;
+    if (refusal) await store.write({ ...current, refusal });
+    else await settle({ ...current, ...syncedKinds[entry.kind].landedOn(entry, record) }, record?.version);
+  }
+
   return {
     entries,
     entriesFor,
@@ -97,17 +118,10 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
     /** The version that this device's last accepted write gave a record. */
     versionReached: (kind, recordId) => store.receiptsFor({ kind, recordId }).at(-1)?.versions.to ?? 0,
     add: (edit) => exclusively(() => add(edit)),
-    settle: (entry, version, landing) =>
-      ifStillFirst(entry, (current) => settle({ ...current, ...landing }, version)),
-    park: (entry, refusal) => ifStillFirst(entry, (current) => store.write({ ...current, refusal })),
-
-    /** Freezes an entry before its first request, and returns it as it must be sent. */
-    claim: (entry) =>
-      ifStillFirst(entry, async (current) => {
-        if (current.refusal) return undefined;
-        if (!current.sent) await store.write({ ...current, sent: true, baseVersion: movedVersion(current) });
-        return siblingsOf(entry)[0];
-      }),
+    /** Freezes entries before their first request, and returns them as they must be sent. */
+    claim: async (waiting) => (await eachExclusively(waiting, claim)).flat(),
+    /** Takes the server's answers (see delivery.js): a refused entry is parked, and any other is done. */
+    conclude: (outcomes) => eachExclusively(outcomes, conclude),
 
     /**
      * Drops the entries that a person was shown, or replaces them with one edit. Does nothing, and answers false,

@@ -14,13 +14,6 @@ const isReadable = (key, value) =>
   value.kind in syncedKinds &&
   (isMap(value.patch) || isMap(value.versions));
 
-/** The queue after one change. Only a new or moved entry needs it sorted again. */
-function requeued(queue, former, item) {
-  if (!item || item.versions) return queue.filter((entry) => entry !== former);
-  const keepsItsPlace = former && !former.versions && former.order === item.order;
-  return keepsItsPlace ? queue.map((entry) => (entry === former ? item : entry)) : undefined;
-}
-
 /**
  * The outbox's contents, one storage key each, mirrored in memory. When an entry succeeds, a receipt takes its
  * key in one write: `versions: { from, to }` says that every step between those versions was this device's.
@@ -44,7 +37,7 @@ export function createOutboxStore({ storage, onChange }) {
       if (list.length) lists.set(keyOf(changed), list);
       else lists.delete(keyOf(changed));
     }
-    queue &&= requeued(queue, former, item);
+    queue = undefined;
     onChange((item ?? former)?.kind);
   }
 

@@ -1,62 +1,75 @@
 import { backoff } from "./backoff.js";
+import { batchOf, deliver } from "./delivery.js";
 import { syncedKinds } from "./syncedKinds.js";
 
-const LANES = 4;
+const REQUESTS_AT_ONCE = 4;
+const WORTH_A_BATCH = 10;
 const LONGEST_PAUSE = 60_000;
 const FAILURES_UNTIL_STUCK = 2;
 
-const isRefusal = ({ status }) => status >= 400 && status < 500 && status !== 401 && status !== 429;
+const laneOf = (entry) => syncedKinds[entry.kind].laneOf(entry);
 
 /** Sends the outbox's entries until none can go. One sender runs at a time, across tabs. */
-export function createSender({ outbox, connection, tabs, clock, onServerCopy, onChange }) {
+export function createSender({
+  outbox,
+  connection,
+  tabs,
+  clock,
+  onServerCopy,
+  onChange,
+  smallestBatch = WORTH_A_BATCH,
+}) {
   const troubles = new Map();
   const busyLanes = new Set();
+  let requests = 0;
   let isRunning = false;
   let stopped = false;
   let lookAgain;
 
   function canGo(entry) {
-    const { laneOf, isHeldBack } = syncedKinds[entry.kind];
     if (entry.refusal || busyLanes.has(laneOf(entry)) || troubles.get(entry.id)?.timer !== undefined)
       return false;
     return (
-      outbox.entriesFor(entry.kind, entry.recordId)[0] === entry && !isHeldBack(entry, outbox.entriesFor)
+      outbox.entriesFor(entry.kind, entry.recordId)[0] === entry &&
+      !syncedKinds[entry.kind].isHeldBack(entry, outbox.entriesFor)
     );
   }
 
-  const nextEntry = () =>
-    !stopped && connection.isOnline() && busyLanes.size < LANES ? outbox.entries().find(canGo) : undefined;
+  /** What the next request carries. An entry that has failed goes alone, so that it can hold up no other. */
+  function nextEntries() {
+    if (stopped || !connection.isOnline() || requests >= REQUESTS_AT_ONCE) return [];
+    const ready = outbox.entries().filter(canGo);
+    const troubled = ready.findIndex(({ id }) => troubles.has(id));
+    const batch = batchOf(troubled < 0 ? ready : ready.slice(0, troubled));
+    return batch.length >= smallestBatch ? batch : ready.slice(0, 1);
+  }
 
-  async function request(entry) {
-    try {
-      const { body } = await connection.send({ ...syncedKinds[entry.kind].callFor(entry), key: entry.id });
-      return { record: entry.action === "delete" ? undefined : body };
-    } catch (error) {
-      if (error.status === 404 && entry.action === "delete") return {};
-      if (!isRefusal(error)) throw error;
-      const { status, code, detail, errors, current } = error;
-      return { record: current, refusal: { status, code, detail, errors, current } };
+  async function send(waiting) {
+    const entries = await outbox.claim(waiting);
+    if (!entries.length || stopped) return;
+    const outcomes = await deliver(connection, entries);
+    if (stopped) return;
+    const answered = outcomes.filter(({ failure }) => !failure);
+    // The server's copies are stored first, so a crash here causes only a harmless repeat.
+    await Promise.all(
+      answered
+        .filter(({ record, refusal }) => record || !refusal)
+        .map(({ entry: { kind, recordId: id, caseId }, record }) =>
+          onServerCopy({ kind, id, caseId, record }),
+        ),
+    );
+    await outbox.conclude(answered);
+    for (const { entry, failure } of outcomes) {
+      if (failure) retryLater([entry], failure);
+      else troubles.delete(entry.id);
     }
   }
 
-  async function deliver(waiting) {
-    const entry = await outbox.claim(waiting);
-    if (!entry || stopped) return;
-    const { record, refusal } = await request(entry);
-    if (stopped) return;
-    // The server's copy is stored first, so a crash here causes only a harmless repeat.
-    if (record || !refusal)
-      await onServerCopy({ kind: entry.kind, id: entry.recordId, caseId: entry.caseId, record });
-    const landing = syncedKinds[entry.kind].landedOn(entry, record);
-    await (refusal ? outbox.park(entry, refusal) : outbox.settle(entry, record?.version, landing));
-    troubles.delete(entry.id);
-  }
-
-  function retryLater(entry, error) {
+  function retryLater(entries, error) {
     // The session has ended. The entries wait in storage for their author to sign in again.
     if (error.status === 401) stopped = true;
     if (stopped || !connection.isOnline()) return;
-    const trouble = { failures: (troubles.get(entry.id)?.failures ?? 0) + 1 };
+    const trouble = { failures: (troubles.get(entries[0].id)?.failures ?? 0) + 1 };
     trouble.timer = clock.setTimeout(
       () => {
         trouble.timer = undefined;
@@ -64,22 +77,24 @@ export function createSender({ outbox, connection, tabs, clock, onServerCopy, on
       },
       backoff(trouble.failures, LONGEST_PAUSE, clock),
     );
-    troubles.set(entry.id, trouble);
+    for (const { id } of entries) troubles.set(id, trouble);
     onChange();
   }
 
-  async function occupyLane(entry) {
-    const lane = syncedKinds[entry.kind].laneOf(entry);
-    busyLanes.add(lane);
-    await deliver(entry).catch((error) => retryLater(entry, error));
-    busyLanes.delete(lane);
+  async function occupyLanes(entries) {
+    const lanes = entries.map(laneOf);
+    requests++;
+    for (const lane of lanes) busyLanes.add(lane);
+    await send(entries).catch((error) => retryLater(entries, error));
+    for (const lane of lanes) busyLanes.delete(lane);
+    requests--;
     lookAgain();
   }
 
   async function drain() {
     for (;;) {
-      for (let entry = nextEntry(); entry; entry = nextEntry()) occupyLane(entry);
-      if (busyLanes.size === 0) break;
+      for (let entries = nextEntries(); entries.length; entries = nextEntries()) occupyLanes(entries);
+      if (requests === 0) break;
       await new Promise((resolve) => (lookAgain = resolve));
     }
     isRunning = false;
@@ -87,7 +102,7 @@ export function createSender({ outbox, connection, tabs, clock, onServerCopy, on
 
   function wake() {
     if (isRunning) lookAgain?.();
-    else if (nextEntry()) {
+    else if (nextEntries().length) {
       isRunning = true;
       tabs.asOnlySender(drain);
     }

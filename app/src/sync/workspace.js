@@ -40,6 +40,7 @@ export async function openWorkspace({
   currentUser,
   readOnly = false,
   cacheBudget,
+  smallestBatch,
 }) {
   const [changes, decided, accepted] = [createSignal(), createSignal(), createSignal()];
   const redrawSoon = gathered(changes.emit, REDRAW_DELAY, clock);
@@ -80,7 +81,7 @@ export async function openWorkspace({
     tabs.announce({ copy });
     return keepServerCopy(copy);
   }
-  const sender = createSender({ outbox, connection, tabs, clock, onServerCopy, onChange });
+  const sender = createSender({ outbox, connection, tabs, clock, onServerCopy, onChange, smallestBatch });
 
   function showAndSend() {
     changes.emit();

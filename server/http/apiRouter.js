@@ -30,7 +30,8 @@ async function serve(route, services, req, res) {
   const isWrite = route.method !== "get";
   const readRequest = async () => {
     const body = isWrite ? await readBody(req, res, services) : undefined;
-    return { ...services, req, actor, params: req.params, body };
+    // New keys come before a spread, here and in idempotentWrite: after it, Node 20 makes a hidden class on each call.
+    return { req, actor, params: req.params, body, ...services };
   };
   if (isWrite && actor) {
     const written = readRequest().then((request) => idempotentWrite(route, request));

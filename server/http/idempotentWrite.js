@@ -37,7 +37,7 @@ export async function idempotentWrite(route, request) {
   try {
     const prepared = await route.prepare?.(request);
     return await db.transaction(async (tx) => {
-      const result = await route.handle({ ...request, db: tx, prepared });
+      const result = await route.handle({ prepared, ...request, db: tx });
       const answer = route.status === 204 ? undefined : JSON.stringify(result);
       const kept = storedAnswer ? JSON.stringify(storedAnswer(result)) : answer;
       // The holder of a portal link acts within one case, whose id no answer tells them.

@@ -1,5 +1,3 @@
-import axios from "axios";
-
 const TIMEOUT = 15_000;
 const LARGEST_REPLY = 25 * 1024 * 1024;
 
@@ -10,7 +8,9 @@ export class PartnerSilent extends Error {}
  * One request to a partner with a firm's account (see partnerAccount.js). `request` is in axios's terms, with a
  * `path` below the partner's address. Any status is an answer: `{ status, headers, data }`.
  */
-export function callPartner({ url, username, password }, { path = "", timeout = TIMEOUT, ...request }) {
+export async function callPartner({ url, username, password }, { path = "", timeout = TIMEOUT, ...request }) {
+  // Loaded late, since many servers never call a partner.
+  const { default: axios } = await import("axios");
   return axios({
     ...request,
     baseURL: url,

@@ -74,12 +74,12 @@ export const debtStore = {
 /** The creditors most used in the firm's latest debts, each with its newest address. */
 export const listCreditors = (db, { firmId }) =>
   db.rows(sql`
-    select "creditorName", address from (
-      select distinct on (lower(creditor_name)) creditor_name as "creditorName", details -> 'address' as address,
-        count(*) over (partition by lower(creditor_name)) as uses
+    select creditor_name as "creditorName", details -> 'address' as address from (
+      select (array_agg(id order by updated_at desc))[1] as newest, count(*) as uses, name
       from (
-        select creditor_name, details, updated_at from debts
+        select id, lower(creditor_name) collate "C" as name, updated_at from debts
         where firm_id = ${firmId} and details -> 'address' ->> 'street' is not null
         order by updated_at desc limit ${DEBTS_SCANNED}) latest
-      order by lower(creditor_name), updated_at desc) used
-    order by uses desc, "creditorName" limit ${CREDITORS_SUGGESTED}`);
+      group by name order by uses desc, name limit ${CREDITORS_SUGGESTED}) used
+    join debts on firm_id = ${firmId} and id = newest
+    order by uses desc, name`);

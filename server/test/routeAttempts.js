@@ -71,9 +71,12 @@ export function bodyLike(body, fields) {
   return form;
 }
 
+/** Those of the calls that went to a route and succeeded. */
 export function recordedCalls(route, { calls }) {
   const pattern = new RegExp(`^${route.path.replace(/:\w+/g, "[^/]+")}$`);
-  return calls.filter(({ method, path }) => method === route.method && pattern.test(path));
+  return calls.filter(
+    ({ method, path, answer }) => method === route.method && pattern.test(path) && answer.status < 300,
+  );
 }
 
 /** A client that a route with an `access` of its own lets in: the holder of a portal link, or else the member. */

@@ -1,11 +1,12 @@
 import fs from "node:fs";
 import sql, { raw } from "sql-template-tag";
-import { apiClient, callsThrough } from "../../dev/apiClient.js";
+import { apiClient } from "../../dev/apiClient.js";
 import { seedSampleFirm } from "../../dev/sampleFirm/seedSampleFirm.js";
 import { startSession } from "../accounts/sessions.js";
 import { listTables } from "../backup/tableSql.js";
 import { listUnfinishedJobs } from "../jobs/jobQueue.js";
 import { eventually } from "./answers.js";
+import { recordingTo } from "./recordingClient.js";
 import { startTestServer } from "./testServer.js";
 
 // A refused request may be counted in these.
@@ -31,18 +32,10 @@ export const allFiles = (folder) =>
 export const databaseState = (db) =>
   fromEach(db, (name) => `select '${name}' as table, count(*), sum(xmin::text::bigint) from ${name}`);
 
-/** Fills a server with the sample firm. `calls` are those that filled it, as `{ token, method, path, body }`. */
+/** Fills a server with the sample firm. `calls` are those that filled it (see recordingClient.js). */
 export async function seedRecorded({ origin, mail }) {
   const calls = [];
-  const clientFor = (token) => ({
-    origin,
-    token,
-    ...callsThrough(async (method, path, body, headers) => {
-      const answer = await apiClient(origin, token).send(method, path, body, headers);
-      if (answer.status < 300) calls.push({ token, method, path: path.split("?")[0], body });
-      return answer;
-    }),
-  });
+  const clientFor = recordingTo(calls, origin);
   return { calls, sample: await seedSampleFirm({ clientFor, codeFor: mail.nextCodeFor }) };
 }
 

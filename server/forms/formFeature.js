@@ -1,5 +1,4 @@
 import { fileRefusal, PDF } from "../../rules/files/fileTypes.js";
-import { barFields, checkChange, officeFields } from "../../rules/forms/firmProfileFields.js";
 import { notAPdf } from "../../rules/forms/identifyForm.js";
 import { limits } from "../../rules/limits.js";
 import { dropFile, keepFile, newStoragePath } from "../files/fileStore.js";
@@ -10,7 +9,7 @@ import { wholeList } from "../http/paging.js";
 import { foundById } from "../records/foundById.js";
 import { createWorkerPool } from "../workers/workerPool.js";
 import { deleteFirmForm, insertFirmForm, listHeldForms } from "./firmForms.js";
-import { readFirmProfile, saveBarAdmission, saveFirmProfile } from "./firmProfile.js";
+import { profileRoutes } from "./profileRoutes.js";
 
 const recognise = createWorkerPool(new URL("./recognitionWorker.js", import.meta.url));
 
@@ -42,50 +41,23 @@ async function removeBlank(request) {
   dropFile(request, storagePath);
 }
 
-async function lockedProfile(db, { firmId }) {
-  await lockFirm(db, firmId);
-  return readFirmProfile(db, firmId);
-}
-
-async function changeOffice({ db, actor, body }) {
-  const profile = await lockedProfile(db, actor);
-  const office = checkChange(officeFields, profile, body);
-  await saveFirmProfile(db, actor.firmId, office);
-  return { ...profile, ...office };
-}
-
-async function changeBarAdmission({ db, actor, params, body }) {
-  const { attorneys } = await lockedProfile(db, actor);
-  const attorney = await foundById("attorney", params.userId, (userId) =>
-    attorneys.find(({ id }) => id === userId.toLowerCase()),
-  );
-  const admission = checkChange(barFields, attorney, body);
-  await saveBarAdmission(db, actor.firmId, attorney.id, admission);
-  return { ...attorney, ...admission };
-}
-
-const adminRoutes = [
-  { method: "put", path: "/firm/profile", handle: changeOffice },
-  { method: "put", path: "/firm/attorneys/:userId", handle: changeBarAdmission },
-  {
-    method: "post",
-    path: "/firm/forms",
-    status: 201,
-    ...takesFile({ mostBytes: limits.blankFormBytes }),
-    prepare: recogniseUpload,
-    handle: addBlank,
-  },
-  { method: "delete", path: "/firm/forms/:id", status: 204, handle: removeBlank },
-];
-
 export const formFeature = {
   routes: [
-    { method: "get", path: "/firm/profile", handle: ({ db, actor }) => readFirmProfile(db, actor.firmId) },
+    ...profileRoutes,
     {
       method: "get",
       path: "/firm/forms",
       handle: async ({ db, actor }) => wholeList(await listHeldForms(db, actor.firmId)),
     },
-    ...adminRoutes.map((route) => ({ permission: "manageFirm", ...route })),
+    {
+      method: "post",
+      path: "/firm/forms",
+      permission: "manageFirm",
+      status: 201,
+      ...takesFile({ mostBytes: limits.blankFormBytes }),
+      prepare: recogniseUpload,
+      handle: addBlank,
+    },
+    { method: "delete", path: "/firm/forms/:id", permission: "manageFirm", status: 204, handle: removeBlank },
   ],
 };

@@ -5,7 +5,7 @@ import { unreadable } from "../../rules/problems.js";
 // A cursor is the place of a page's last item in its list's order, such as [createdAt, id].
 
 export const cursorId = z.string().regex(UUID);
-export const cursorInstant = z.string().datetime().regex(/^[12]/);
+const cursorInstant = z.string().datetime().regex(/^[12]/);
 export const instantAndId = z.tuple([cursorInstant, cursorId]);
 
 export const BEFORE_ALL = ["-infinity", "00000000-0000-0000-0000-000000000000"];

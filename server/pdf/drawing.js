@@ -37,7 +37,7 @@ const letterIn = keptPerOwner((font, letter) => ({
 
 const fontKeyOn = keptPerOwner((page, font) => page.node.newFontDictionary("Font", font.ref));
 
-export const widthOf = (font, text, size) =>
+const widthOf = (font, text, size) =>
   size * [...text].reduce((width, letter) => width + letterIn(font, letter).width, 0);
 
 const encoded = (font, text) =>

@@ -66,7 +66,7 @@ export function table(
 }
 
 /** A few large numbers side by side, as `[label, value]`. */
-export function figures(setter, pairs) {
+function figures(setter, pairs) {
   const [height, inset] = [54, 12];
   setter.makeRoom(height);
   placed(pairs.map(() => ({}))).forEach(({ x, width }, place) => {

@@ -106,6 +106,10 @@ test("a sync keeps staff's edits, leaves a deleted case gone, and sends back onl
   await connect();
   assert.deepEqual(await names(), ["Anne Leigh", "Cy Orr"]);
   assert.deepEqual(practice.reports, [{ id: "1", chapter: 7, district: "ilnb", ...filing }]);
+  const kept = await server.services.db.rows(
+    sql`select reported from partner_links where case_id = ${bo.id}`,
+  );
+  assert.deepEqual(kept, [{ reported: null }]);
 });
 
 test("a person whom the firm has, or deleted, is not added by either tool, but a namesake in one tool is", async () => {

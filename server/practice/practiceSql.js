@@ -56,8 +56,10 @@ export const markReported = (db, source, { partnerId, report }) =>
   db.rows(sql`
     update partner_links set reported = ${JSON.stringify(report)} where ${of(source)} and partner_id = ${partnerId}`);
 
+/** Its links stay, but not what was reported through them. */
 export const markDeleted = (db, firmId, caseId, fingerprints) =>
   db.run(sql`
+    with forgotten as (update partner_links set reported = null where firm_id = ${firmId} and case_id = ${caseId})
     insert into deleted_case_marks (firm_id, case_id, fingerprint)
     select ${firmId}, ${caseId}, unnest(${fingerprints}::text[])`);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { keptChanges } from "../../rules/history/keptChanges.js";
 import { statusMoveBetween } from "../../rules/history/statusMoves.js";
-import { listChanges } from "../../rules/patches.js";
 import { invalid, notFound } from "../../rules/problems.js";
 import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
 import { lockCase } from "../cases/caseSql.js";
@@ -33,7 +33,7 @@ async function lockRecord({ db, actor }, { kind, find, lock }, id) {
 
 function historyEntry(kind, action, { before, after }, statusMove) {
   const record = after ?? before;
-  const changes = listChanges(before ? kind.valuesOf(before) : {}, after ? kind.valuesOf(after) : {});
+  const changes = keptChanges(kind, before, after);
   const subject = { kind: kind.name, recordId: record.id, caseId: kind.caseIdOf(record) };
   return { ...subject, action, title: kind.titleOf(record, changes), changes, statusMove };
 }

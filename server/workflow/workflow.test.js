@@ -109,10 +109,7 @@ test("an SSN leaves the server only through Show, which the history records", as
     items.slice(0, 3).map(({ action }) => action),
     ["showSpouseSsn", "showSsn", "update"],
   );
-  assert.deepEqual(
-    items[2].changes.map((change) => change.path),
-    [["payload", "ssn"]],
-  );
+  assert.deepEqual(items[2].changes, [{ path: ["payload", "ssn"], from: "changed", to: "changed" }]);
 
   const stored = await server.services.db.rows(sql`
     select s::text from workflow_sections s union all select h::text from history h

@@ -1,6 +1,10 @@
 -- `{ from, to }`, when the save made the case's status move by itself.
 alter table history add status_move json;
 
+-- See rules/history/keptChanges.js.
+update history set changes = regexp_replace(changes::text, '"•••-••-[0-9]{4} #[0-9]+"', '"changed"', 'g')::json
+where kind = 'section' and changes::text like '%"•••-••-%';
+
 -- Kept by server/debts/debtStore.js, so that a new debt meets the limit without the others being counted.
 alter table cases add debt_count integer not null default 0;
 

@@ -108,6 +108,8 @@ function problemsOf(route, { query, body, form, problems = [] }) {
     form && uploadProblems,
     (isWrite || route.access !== anyone) && usual.TooMany,
     usual.ServerFault,
+    usual.Unavailable,
+    usual.DiskFull,
     ...problems,
   ];
   return mapValues(sets.filter(Boolean).reduce(applyPatch), (meanings, status) => {

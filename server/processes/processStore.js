@@ -5,7 +5,9 @@ import { processKind } from "../../rules/tasks/processKind.js";
 import { caseRecordSql } from "../records/caseRecordSql.js";
 import { nextStamp, stampColumns } from "../records/stampSql.js";
 
-const columns = sql`id, name, chapter, is_default as "isDefault", tasks, documents, ${stampColumns}`;
+const columns = sql`
+  id, firm_id as "firmId", 'process' as kind, false as "builtIn", name, chapter, is_default as "isDefault", tasks, documents,
+  ${stampColumns}`;
 
 const savedColumns = sql`name, chapter, is_default, tasks, documents`;
 

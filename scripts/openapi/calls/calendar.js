@@ -6,10 +6,12 @@ import { fromZod, stored } from "../fieldSchemas.js";
 import { csvProblems } from "../problems.js";
 import { listCall, recordCalls, versioned } from "../recordCalls.js";
 import {
+  among,
   arrayOf,
   count,
   date,
   eachOrNull,
+  flag,
   id,
   instant,
   listOf,
@@ -37,7 +39,11 @@ const Event = together(
   }),
 );
 
-const Process = together(versioned, stored(processKind.fields));
+const Process = together(
+  versioned,
+  object({ firmId: id, kind: among(["process"]), builtIn: flag }),
+  stored(processKind.fields),
+);
 
 export const calendar = {
   tag: "Calendar and tasks",

@@ -5,7 +5,7 @@ import { reportXml } from "../../dev/partners/sampleReport.js";
 import { caseReadyToFile } from "../../dev/sampleFirm/caseReadyToFile.js";
 import { statusMoveInWords } from "../../rules/history/statusMoves.js";
 import { steps } from "../../rules/workflow/steps.js";
-import { allPages } from "../test/answers.js";
+import { allPages, eventually } from "../test/answers.js";
 import { aCaseWithClient } from "../test/intakeSteps.js";
 import { connect, outcomeAt } from "../test/partnerSteps.js";
 import { aPdf, upload } from "../test/testFiles.js";
@@ -84,7 +84,8 @@ test("a case that stops being ready while its filing is pending has no gap in it
   async function lastEntryAfter(ruling) {
     court.behave("stall");
     const { path, packetDocId } = await caseReadyToFile(attorney, paper);
-    await attorney.post(`${path}/filing`, { packetDocId });
+    const { reference } = await attorney.post(`${path}/filing`, { packetDocId });
+    await eventually(() => court.received.some((filing) => filing.reference === reference));
     await staff.post(`${path}/documents`, { name: "Lease", required: true });
     court.behave(ruling);
     await outcomeAt(staff, `${path}/filing`);

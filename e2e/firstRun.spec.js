@@ -3,6 +3,7 @@ import { scratchStorage } from "../server/test/scratchStorage.js";
 import { startServerProcess } from "../server/test/serverProcess.js";
 import { button, checkbox, choose, goOffline, goOnline, shown, textbox } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
+import { changeTrustee } from "./support/steps.js";
 
 test("a new user's offline edit reaches a second browser and outlives the server", async ({ openApp }) => {
   const storage = await scratchStorage();
@@ -30,9 +31,7 @@ test("a new user's offline edit reaches a second browser and outlives the server
     await expect(shown(page, "Case added")).toBeVisible();
 
     await goOffline(page);
-    await button(page, "Edit").click();
-    await textbox(page, "Trustee").fill("R. Castellano");
-    await button(page, "Save changes").click();
+    await changeTrustee(page, "R. Castellano");
     await expect(shown(page, "Waiting")).toBeVisible();
     await page.reload();
     await expect(shown(page, "R. Castellano")).toBeVisible();

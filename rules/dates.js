@@ -34,6 +34,7 @@ export function parseTypedDate(text) {
     // A last single digit is padded only where it is the day: "1/7/2" is an unfinished year.
     .replace(/\b\d(?= )/g, "0$&")
     .replace(/^(\d{4} \d\d) (\d)$/, "$1 0$2");
+  if (!parts) return null;
   const usual = usualDate(parts);
   if (usual) return usual;
   for (const format of TYPED_FORMATS) {

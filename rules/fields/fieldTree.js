@@ -23,14 +23,17 @@ export const mapNested = (field, value, convert) =>
     : convert(field.fields, value ?? {}, []);
 
 /** Converts each single value by `convert(value, field)`. One that becomes null is left out. */
-export const mapLeaves = (fields, values, convert) =>
-  withoutNulls(
-    mapValues(fields, (field, name) =>
-      field.fields
-        ? mapNested(field, values[name], (inner, map) => mapLeaves(inner, map, convert))
-        : convert(values[name], field),
-    ),
-  );
+export function mapLeaves(fields, values, convert) {
+  const converted = {};
+  for (const name in fields) {
+    const field = fields[name];
+    const value = field.fields
+      ? mapNested(field, values[name], (inner, map) => mapLeaves(inner, map, convert))
+      : convert(values[name], field);
+    if (value !== null && value !== undefined) converted[name] = value;
+  }
+  return converted;
+}
 
 /** The described values with every group in place, so that two sets of them differ field by field. */
 export const shapedValues = (fields, values) => ({

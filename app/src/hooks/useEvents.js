@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import useLatestCallback from "use-latest-callback";
-import { inAgendaOrder, isAhead } from "../../../rules/calendar/agenda";
+import { eventsByDay, inAgendaOrder, isAhead } from "../../../rules/calendar/agenda";
+import { remembered } from "../../../rules/calendar/remembered";
 import { agendaSpan, eventPageRead, reachOf, refreshSpan } from "../sync/reads/eventReads";
 import { sharedWork } from "../utils/sharedWork";
 import { useNow } from "./useNow";
@@ -12,6 +13,10 @@ const ordered = sharedWork(inAgendaOrder);
 
 /** The events on this device, or one case's, in the agenda's order. */
 export const useEvents = (caseId) => ordered(useRecords("event", caseId));
+
+const monthsOf = sharedWork((events) => remembered((month) => eventsByDay(events, month)));
+
+export const useEventsByDay = (month) => monthsOf(useEvents())(month);
 
 export function useEventsAhead(caseId) {
   const events = useEvents(caseId);

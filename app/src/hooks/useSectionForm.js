@@ -53,13 +53,16 @@ export function useSectionForm(step, workflow) {
     if (isSound()) save().catch(showFailure);
     else showToast(`${step.label} is not saved yet: a value needs fixing`);
   });
-  const onReturn = useEffectEvent(() => hasUnsaved() || show(typing.afresh()));
+  const onReturn = useEffectEvent(() => typing.isCurrent() || hasUnsaved() || show(typing.afresh()));
   const onDecided = useEffectEvent((ids) => ids.includes(recordId) && show(typing.afresh(getValues())));
 
   useEffect(() => {
     if (workspace.readOnly) return undefined;
     const stops = [
-      subscribe({ formState: { values: true }, callback: () => typing.keepDraft(getValues()) }),
+      subscribe({
+        formState: { values: true },
+        callback: () => afterPaint().then(() => typing.keepDraft(getValues())),
+      }),
       navigation.addListener("blur", () => onLeave()),
       navigation.addListener("beforeRemove", () => onLeave()),
       navigation.addListener("focus", () => onReturn()),

@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
+import { useLastSeen } from "../hooks/useLastSeen";
 import { useWorkspace } from "../hooks/useSession";
 import { afterPaint } from "../services/afterPaint";
 import { caseTabs } from "./caseTabs";
@@ -7,6 +9,9 @@ import TabSet from "./TabSet";
 export default function CaseNavigator({ route }) {
   const { recentCases } = useWorkspace();
   const { caseId } = route.params;
-  useEffect(() => void afterPaint().then(() => recentCases.open(caseId)), [recentCases, caseId]);
+  const wasShown = useLastSeen(useIsFocused() || undefined);
+  useEffect(() => {
+    if (wasShown) afterPaint().then(() => recentCases.open(caseId));
+  }, [recentCases, caseId, wasShown]);
   return <TabSet tabs={caseTabs} />;
 }

@@ -11,11 +11,10 @@ import { navigationRef } from "./moves";
 import { containerLook, stackLook } from "./navigationLook";
 import ScreenFrame from "./ScreenFrame";
 import { stackScreens } from "./stackScreens";
-import { whileScreenLoads } from "./TabSet";
 import WideFrame from "./WideFrame";
 
 const Stack = createStackNavigator();
-// Detaching in a browser would throw away a covered screen's layout, which ScreenCover keeps.
+// Detaching in a browser would throw away a covered screen's layout, which Cover keeps.
 const screenOptions = { ...stackLook, detachPreviousScreen: Platform.OS !== "web" };
 
 function aroundStack({ state, children }) {
@@ -28,9 +27,14 @@ function aroundStack({ state, children }) {
   );
 }
 
-const onDemand = ({ children }) => <Suspense fallback={whileScreenLoads}>{children}</Suspense>;
+// A route is used again with other parameters, but a form must never pass from one record to another.
+const afresh = ({ route: { name, params }, children }) => (
+  <Suspense key={/^(New|Edit)/.test(name) && JSON.stringify(params)} fallback={null}>
+    {children}
+  </Suspense>
+);
 
-const onItsOwn = (screen) => <ScreenFrame>{onDemand(screen)}</ScreenFrame>;
+const onItsOwn = (screen) => <ScreenFrame>{afresh(screen)}</ScreenFrame>;
 
 const inItsCase = (screen) => (
   <ScreenFrame>
@@ -39,7 +43,7 @@ const inItsCase = (screen) => (
       caseId={screen.route.params.caseId}
       holdsForm={screen.route.name !== "Case"}
     >
-      {onDemand(screen)}
+      {afresh(screen)}
     </CaseGate>
   </ScreenFrame>
 );

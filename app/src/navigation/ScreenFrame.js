@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
+import Cover from "../components/common/Cover";
 import { ChangesContext, useChanges } from "../hooks/useSynced";
 import { createSignal, gathered } from "../sync/signal";
 import { systemClock } from "../sync/systemClock";
-import ScreenCover from "./ScreenCover";
 
 const COVERED_DELAY = 1000;
 
@@ -19,8 +19,8 @@ export default function ScreenFrame({ children }) {
   }, [isOnTop, onChange, emit]);
 
   return (
-    <ScreenCover isCovered={!isOnTop}>
+    <Cover screen isCovered={!isOnTop}>
       <ChangesContext value={listen}>{children}</ChangesContext>
-    </ScreenCover>
+    </Cover>
   );
 }

@@ -1,5 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import Icon from "../components/common/Icon";
+import { Box } from "../components/common/primitives";
 import Tappable from "../components/common/Tappable";
 import Words from "../components/common/Words";
 import { colors } from "../constants/theme";
@@ -7,37 +10,46 @@ import { usePaneWidth } from "../hooks/useLayout";
 
 const ROOMY_TAB = 70;
 
+const StripTab = memo(function StripTab({ tab: { name, icon }, isShown, isTight, onChoose }) {
+  const color = isShown ? colors.brand : colors.muted;
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isShown}
+      onPress={() => onChoose(name)}
+      style={[styles.tab, !isTight && styles.even]}
+    >
+      <Icon name={isShown ? icon : `${icon}-outline`} size={24} color={color} />
+      <Words
+        size="tiny"
+        weight={isShown ? "semibold" : "regular"}
+        color={color}
+        lines={1}
+        maxFontSizeMultiplier={1.2}
+        style={isTight && styles.tightLabel}
+      >
+        {name}
+      </Words>
+    </Tappable>
+  );
+});
+
 /** The bar at the foot of a tab navigator. */
 export default function TabStrip({ tabs, state, navigation, insets }) {
   const isTight = usePaneWidth() / tabs.length < ROOMY_TAB;
+  const onChoose = useLatestCallback(navigation.navigate);
   return (
-    <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, icon }, place) => {
-        const isShown = place === state.index;
-        const color = isShown ? colors.brand : colors.muted;
-        return (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-selected={isShown}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, !isTight && styles.even]}
-          >
-            <Icon name={isShown ? icon : `${icon}-outline`} size={24} color={color} />
-            <Words
-              size="tiny"
-              weight={isShown ? "semibold" : "regular"}
-              color={color}
-              lines={1}
-              maxFontSizeMultiplier={1.2}
-              style={isTight && styles.tightLabel}
-            >
-              {name}
-            </Words>
-          </Tappable>
-        );
-      })}
-    </View>
+    <Box role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
+      {tabs.map((tab, place) => (
+        <StripTab
+          key={tab.name}
+          tab={tab}
+          isShown={place === state.index}
+          isTight={isTight}
+          onChoose={onChoose}
+        />
+      ))}
+    </Box>
   );
 }
 

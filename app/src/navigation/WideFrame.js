@@ -8,7 +8,7 @@ import Words from "../components/common/Words";
 import { colors, sizes } from "../constants/theme";
 import { SideWidthContext, useIsWide } from "../hooks/useLayout";
 import { useWorkspace } from "../hooks/useSession";
-import { startNewCase } from "./moves";
+import { leadingToNewCase } from "./moves";
 import Rail, { RAIL_WIDTH } from "./Rail";
 
 const LIST_WIDTH = 380;
@@ -35,7 +35,7 @@ export default function WideFrame({ place: { tab, caseId }, children }) {
               Cases
             </Words>
             {!readOnly && (
-              <ActionButton label="New case" icon="add" onPress={startNewCase} style={styles.button} />
+              <ActionButton label="New case" icon="add" {...leadingToNewCase} style={styles.button} />
             )}
           </Row>
           <CaseBrowser openCaseId={caseId} />

@@ -1,17 +1,16 @@
 import { StackActions } from "@react-navigation/native";
-import { navigationRef } from "./moves";
+import { leadingTo, navigationRef } from "./moves";
+
+/** For a tapped reminder, which can come while any screen is open. */
+export function openEvent(recordId) {
+  if (navigationRef.getCurrentRoute()?.params?.recordId !== recordId)
+    navigationRef.dispatch(StackActions.push("EditEvent", { recordId }));
+}
 
 // With a `caseId` the form opens within that case, and closing it leads back there.
 
-export function openEvent(recordId, caseId) {
-  if (navigationRef.getCurrentRoute()?.params?.recordId === recordId) return;
-  navigationRef.dispatch(
-    caseId
-      ? StackActions.push("EditCaseEvent", { caseId, recordId })
-      : StackActions.push("EditEvent", { recordId }),
-  );
-}
+export const leadingToEvent = (recordId, caseId) =>
+  caseId ? leadingTo("EditCaseEvent", { caseId, recordId }) : leadingTo("EditEvent", { recordId });
 
 /** `params` may hold a `caseId` or a `date`. */
-export const startNewEvent = (params) =>
-  navigationRef.navigate(params?.caseId ? "NewCaseEvent" : "NewEvent", params);
+export const leadingToNewEvent = (params) => leadingTo(params?.caseId ? "NewCaseEvent" : "NewEvent", params);

@@ -36,6 +36,7 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
   let listener;
 
   function change(changes) {
+    if (Object.entries(changes).every(([name, value]) => state[name] === value)) return;
     state = { ...state, ...changes };
     listener?.(state);
   }

@@ -13,6 +13,7 @@ export function openSectionTyping(workspace, { fields, prefill }, id) {
   const draftName = `section/${id}`;
   const inTurn = pLimit(1);
   let opened;
+  let openedInCase;
   let untouched;
 
   const savedPayload = () => sectionKind.valuesOf(opened).payload;
@@ -20,7 +21,8 @@ export function openSectionTyping(workspace, { fields, prefill }, id) {
 
   function startFrom(record, unsaved = {}) {
     opened = record;
-    const suggested = prefill?.(workspace.contextFor(record).caseRecord, savedPayload()) ?? {};
+    openedInCase = workspace.contextFor(record).caseRecord;
+    const suggested = prefill?.(openedInCase, savedPayload()) ?? {};
     untouched = toTyped(fields, applyPatch(savedPayload(), suggested));
     return applyPatch(untouched, unsaved);
   }
@@ -63,6 +65,8 @@ export function openSectionTyping(workspace, { fields, prefill }, id) {
     first: startFrom(draft?.opened ?? workspace.get("section", id), draft?.typed),
     wasRestored: Boolean(draft),
     keepDraft,
+    isCurrent: () =>
+      opened === workspace.get("section", id) && openedInCase === workspace.contextFor(opened).caseRecord,
     hasUnsaved: (typed) => !isEmpty(unsavedIn(typed)),
     check: (values, context) => sectionKind.check(opened, changesIn(values, context)),
     save: (form, marks) => inTurn(() => save(form, marks)),

@@ -1,16 +1,19 @@
-import moment from "moment";
-import { calendarDateOf, daysBetween, formatTime, monthOf } from "../../../rules/dates";
+import { calendarDateOf, daysBetween, formatTime, monthOf, weekdayOf } from "../../../rules/dates";
 
 // Every row of a list asks these, so they do without moment's parsing.
 
 export const clockTime = (instant) => formatTime(new Date(instant).toTimeString().slice(0, 5));
 
+function dayAndYear(date) {
+  const [year, , day] = date.split("-");
+  return `${Number(day)}${calendarDateOf().startsWith(year) ? "" : `, ${year}`}`;
+}
+
 /** "Today", "Yesterday", "Tomorrow", "Jan 8", or with its year when that is not this one. */
 export function dayInWords(instantOrDate) {
-  const [date, today] = [calendarDateOf(instantOrDate), calendarDateOf()];
-  const [year, , day] = date.split("-");
-  const nearby = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" }[daysBetween(today, date)];
-  return nearby ?? `${monthOf(date).slice(0, 3)} ${Number(day)}${today.startsWith(year) ? "" : `, ${year}`}`;
+  const date = calendarDateOf(instantOrDate);
+  const nearby = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" }[daysBetween(calendarDateOf(), date)];
+  return nearby ?? `${monthOf(date).slice(0, 3)} ${dayAndYear(date)}`;
 }
 
 const isToday = (instant) => calendarDateOf(instant) === calendarDateOf();
@@ -30,5 +33,4 @@ export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** "Thursday, January 7", with its year when that is not this one. */
-export const longDay = (date) =>
-  moment(date).format(moment().isSame(date, "year") ? "dddd, MMMM D" : "dddd, MMMM D, YYYY");
+export const longDay = (date) => `${weekdayOf(date)}, ${monthOf(date)} ${dayAndYear(date)}`;

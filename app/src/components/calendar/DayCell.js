@@ -76,7 +76,7 @@ export default function DayCell({ date, marking, onPress }) {
 const styles = StyleSheet.create({
   cell: { alignSelf: "stretch", minHeight: 44, alignItems: "center", gap: 2, paddingTop: 2 },
   roomy: { flexGrow: 1, minHeight: 88, paddingHorizontal: 2 },
-  number: { minWidth: 30, lineHeight: 30, borderRadius: 15, textAlign: "center", overflow: "hidden" },
+  number: { minWidth: 30, lineHeight: 30, borderRadius: 15, textAlign: "center" },
   today: { backgroundColor: colors.tint },
   chosen: { backgroundColor: colors.brand },
   dot: { width: 6, height: 6, borderRadius: 3 },

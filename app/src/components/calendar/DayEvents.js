@@ -1,6 +1,7 @@
+import { memo } from "react";
 import { addDays } from "../../../../rules/dates";
 import { colors } from "../../constants/theme";
-import { useEventSpan } from "../../hooks/useEvents";
+import { useEventsByDay, useEventSpan } from "../../hooks/useEvents";
 import { useSynced } from "../../hooks/useSynced";
 import { agendaSpan, monthSpan, reachOf } from "../../sync/reads/eventReads";
 import { longDay } from "../../utils/when";
@@ -16,8 +17,9 @@ function agendaCovers(workspace, day) {
   return Boolean(reach) && day > span.query.from && (!reach.next || addDays(day, 2) < reach.last.startAt);
 }
 
-/** A day's `events`, if it has any. It keeps the day's month fresh, and calls the day free only when it knows so. */
-export default function DayEvents({ day, events }) {
+/** A day's events. It keeps the day's month fresh, and calls the day free only when it knows so. */
+export default memo(function DayEvents({ day }) {
+  const events = useEventsByDay(day.slice(0, 7)).get(day);
   const state = useEventSpan(monthSpan(day.slice(0, 7)));
   const isKnown = useSynced((workspace) => state.isWhole || agendaCovers(workspace, day));
   return (
@@ -31,4 +33,4 @@ export default function DayEvents({ day, events }) {
       )}
     </Section>
   );
-}
+});

@@ -1,100 +1,39 @@
-import moment from "moment";
-import { memo, useCallback } from "react";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { Calendar } from "react-native-calendars";
-import { addDays } from "../../../../rules/dates";
-import { eventLooks, toneOfEvent } from "../../constants/eventLooks";
+import { addDays, monthOf } from "../../../../rules/dates";
+import { eventLooks } from "../../constants/eventLooks";
 import { colors } from "../../constants/theme";
-import { useHasTwoColumns } from "../../hooks/useLayout";
 import { useNow } from "../../hooks/useNow";
+import { useOnceIdle } from "../../hooks/useOnceIdle";
 import IconButton from "../common/IconButton";
-import { layout } from "../common/layout";
+import OneOf from "../common/OneOf";
 import Panel from "../common/Panel";
 import Pill from "../common/Pill";
 import Row from "../common/Row";
 import Words from "../common/Words";
-import DayCell from "./DayCell";
+import MonthDays from "./MonthDays";
 
-const LINES_IN_CELL = 3;
-const calendarTheme = { calendarBackground: colors.surface, weekVerticalMargin: 0 };
-const ruledTheme = {
-  ...calendarTheme,
-  "stylesheet.calendar.main": { week: { flexDirection: "row", borderTopWidth: 1, borderColor: colors.line } },
-};
-
-function WeekdayNames() {
-  const letters = useHasTwoColumns() ? 3 : 1;
-  return (
-    <Row aria-hidden gap={0} style={styles.weekdays}>
-      {moment.weekdays().map((name) => (
-        <Words key={name} size="tiny" color={colors.muted} style={[layout.fill, layout.centredText]}>
-          {name.slice(0, letters)}
-        </Words>
-      ))}
-    </Row>
-  );
-}
-
-const dotsFor = (events, now) => ({ dots: [...new Set(events.map((event) => toneOfEvent(event, now)))] });
-
-function titlesFor(events, now) {
-  const openFirst = [true, false].flatMap((isOpen) =>
-    events.filter(({ outcome }) => (outcome === "open") === isOpen),
-  );
-  const shown = events.length > LINES_IN_CELL ? openFirst.slice(0, LINES_IN_CELL - 1) : openFirst;
-  return {
-    titles: shown.map((event) => ({ id: event.id, title: event.title, tone: toneOfEvent(event, now) })),
-  };
-}
-
-/** The month of the chosen `day`. `days` maps its dates to their events. */
-export default memo(function MonthGrid({ day, days, onChoose }) {
-  const now = useNow();
-  const isRoomy = useHasTwoColumns();
-  const marksFor = isRoomy ? titlesFor : dotsFor;
-  const month = day.slice(0, 7);
-  const onDayPress = useCallback(({ dateString }) => onChoose(dateString), [onChoose]);
-
-  const markings = {};
-  for (let date = `${month}-01`; date.startsWith(month); date = addDays(date, 1)) {
-    const events = days.get(date) ?? [];
-    markings[date] = {
-      ...marksFor(events, now),
-      count: events.length,
-      isChosen: date === day,
-      isToday: date === now.today,
-    };
-  }
-
-  function turn(months) {
-    const turned = moment(day).add(months, "months").format("YYYY-MM");
-    onChoose(now.today.startsWith(turned) ? now.today : `${turned}-01`);
-  }
+/** The month of the chosen `day`, between the arrows that turn it. */
+export default function MonthGrid({ day, onChoose }) {
+  const { today } = useNow();
+  const shown = day.slice(0, 7);
+  const around = useMemo(() => [-1, 0, 31].map((days) => addDays(`${shown}-01`, days).slice(0, 7)), [shown]);
+  const [previous, , next] = around;
+  const dayIn = (month) => [day, today].find((date) => date.startsWith(month)) ?? `${month}-01`;
+  const turningTo = (month) => ({ color: colors.brand, onPress: () => onChoose(dayIn(month)) });
 
   return (
     <Panel style={styles.panel}>
       <Row apart>
-        <IconButton
-          label="Previous month"
-          icon="chevron-back"
-          color={colors.brand}
-          onPress={() => turn(-1)}
-        />
+        <IconButton label="Previous month" icon="chevron-back" {...turningTo(previous)} />
         <Words role="heading" aria-level={2} aria-live="polite" weight="bold">
-          {moment(day).format("MMMM YYYY")}
+          {`${monthOf(day)} ${day.slice(0, 4)}`}
         </Words>
-        <IconButton label="Next month" icon="chevron-forward" color={colors.brand} onPress={() => turn(1)} />
+        <IconButton label="Next month" icon="chevron-forward" {...turningTo(next)} />
       </Row>
-      <Calendar
-        key={`${month} ${isRoomy}`}
-        current={day}
-        hideExtraDays
-        theme={isRoomy ? ruledTheme : calendarTheme}
-        customHeader={WeekdayNames}
-        dayComponent={DayCell}
-        markedDates={markings}
-        onDayPress={onDayPress}
-      />
+      <OneOf shown={shown} ahead={useOnceIdle(around) ?? []}>
+        {(month) => <MonthDays day={dayIn(month)} onChoose={onChoose} />}
+      </OneOf>
       <Row wrap gap={8} style={styles.legend}>
         {Object.values(eventLooks).map((look) => (
           <Pill key={look.label} {...look} />
@@ -102,10 +41,9 @@ export default memo(function MonthGrid({ day, days, onChoose }) {
       </Row>
     </Panel>
   );
-});
+}
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: 6, paddingTop: 4, gap: 0 },
-  weekdays: { paddingBottom: 6 },
   legend: { justifyContent: "center", marginTop: 4 },
 });

@@ -1,5 +1,5 @@
-import { useMemo, useRef } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { memo, useMemo, useRef } from "react";
+import { FlatList, StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { placeOf } from "../../../../rules/calendar/agenda";
 import { colors, corners, sizes } from "../../constants/theme";
@@ -9,6 +9,7 @@ import { nearDay } from "../../utils/eventWords";
 import { dotted, longDay } from "../../utils/when";
 import Divider from "../common/Divider";
 import { FLOATING_CLEARANCE } from "../common/FloatingButton";
+import { Box } from "../common/primitives";
 import Words from "../common/Words";
 import EventRow from "../events/EventRow";
 import NoEventsAhead from "../events/NoEventsAhead";
@@ -17,7 +18,7 @@ import NotLoaded from "../sync/NotLoaded";
 const ROWS_AHEAD = 40;
 
 /** Everything ahead, under the heading of each day. Further pages arrive just ahead of the scrolling. */
-export default function UpcomingList() {
+export default memo(function UpcomingList() {
   const { today } = useNow();
   const events = useEventsAhead();
   const days = useMemo(
@@ -42,10 +43,10 @@ export default function UpcomingList() {
             {dotted(nearDay(day, today), longDay(day))}
           </Words>
         )}
-        <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+        <Box style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
           {!isFirst && <Divider />}
           <EventRow event={item} underItsDay />
-        </View>
+        </Box>
       </>
     );
   }
@@ -61,7 +62,7 @@ export default function UpcomingList() {
       ListFooterComponent={state.isWhole ? null : <NotLoaded state={state} what="further events" cards={1} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: {

@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { colors } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWhileVisible } from "../../hooks/useRead";
@@ -6,6 +6,7 @@ import { useWorkspace } from "../../hooks/useSession";
 import { dashboardRead } from "../../sync/reads/caseReads";
 import { layout } from "../common/layout";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 
@@ -20,12 +21,12 @@ export default function AwaitingPartner({ title, text, children }) {
     <Panel>
       <Row role="status" gap={14}>
         <ActivityIndicator size="large" color={colors.brand} aria-hidden />
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Words weight="bold">{title}</Words>
           <Words size="small" color={colors.muted}>
             {text}
           </Words>
-        </View>
+        </Box>
       </Row>
       {children}
     </Panel>

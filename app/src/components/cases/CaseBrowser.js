@@ -1,5 +1,5 @@
 import { memo, useCallback, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { caseKind } from "../../../../rules/cases/caseKind";
 import { limits } from "../../../../rules/limits";
@@ -9,6 +9,7 @@ import { useRowsInView } from "../../hooks/useLayout";
 import FilterTabs from "../common/FilterTabs";
 import { FLOATING_CLEARANCE } from "../common/FloatingButton";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import SearchBox from "../common/SearchBox";
 import Words from "../common/Words";
@@ -68,7 +69,7 @@ export default function CaseBrowser({ openCaseId, columns = 1 }) {
   });
 
   return (
-    <View style={styles.browser}>
+    <Box style={styles.browser}>
       <Row gap={8} style={styles.search}>
         <SearchBox
           label="Name or case number"
@@ -103,7 +104,7 @@ export default function CaseBrowser({ openCaseId, columns = 1 }) {
           )
         }
       />
-    </View>
+    </Box>
   );
 }
 

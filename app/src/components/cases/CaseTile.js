@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { colors } from "../../constants/theme";
 import { useRecord } from "../../hooks/useSynced";
-import { openCase } from "../../navigation/moves";
+import { leadingToCase } from "../../navigation/moves";
 import { caseReference } from "../../utils/caseWords";
 import Divider from "../common/Divider";
 import IconLine from "../common/IconLine";
@@ -21,7 +21,7 @@ export default memo(function CaseTile({ caseId, isOpen = false, style }) {
   if (!record) return null;
   return (
     <Panel
-      onPress={() => openCase(caseId)}
+      {...leadingToCase(caseId)}
       aria-current={isOpen || undefined}
       style={[isOpen && styles.open, style]}
     >

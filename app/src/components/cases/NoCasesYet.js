@@ -1,5 +1,5 @@
 import { useWorkspace } from "../../hooks/useSession";
-import { startNewCase } from "../../navigation/moves";
+import { leadingToNewCase } from "../../navigation/moves";
 import EmptyState from "../common/EmptyState";
 
 export default function NoCasesYet() {
@@ -9,7 +9,7 @@ export default function NoCasesYet() {
       icon="briefcase-outline"
       title="No cases yet — create your first case."
       hint="A chapter, a name and a district are enough to start."
-      action={!readOnly && { label: "Create a case", onPress: startNewCase }}
+      action={!readOnly && { label: "Create a case", ...leadingToNewCase }}
     />
   );
 }

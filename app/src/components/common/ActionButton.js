@@ -1,10 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, corners, sizes, tones } from "../../constants/theme";
+import { useLasting } from "../../hooks/useLasting";
 import Icon from "./Icon";
 import { layout } from "./layout";
 import Tappable from "./Tappable";
 import Words from "./Words";
 
+const WORTH_A_SPINNER = 200;
 const labelColors = { primary: colors.surface, secondary: tones.blue.text, danger: colors.surface };
 
 /** `share` makes it divide a row with its neighbours. */
@@ -19,6 +21,7 @@ export default function ActionButton({
   ...rest
 }) {
   const color = labelColors[variant];
+  const spins = useLasting(busy, WORTH_A_SPINNER);
   return (
     <Tappable
       onPress={() => busy || onPress()}
@@ -26,7 +29,7 @@ export default function ActionButton({
       style={[styles.button, styles[variant], share && styles.share, style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon name={icon} color={color} />}
+      {spins ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon name={icon} color={color} />}
       <Words weight="semibold" color={color} style={[layout.shrink, layout.centredText]}>
         {label}
       </Words>

@@ -11,14 +11,12 @@ export default function Columns({ first, second }) {
   const column = [styles.stack, sideBySide && styles.column];
   return (
     <Box style={[styles.stack, sideBySide && styles.columns]}>
-      <TopFirst first={sideBySide ? 2 : 1}>
-        <Box style={column}>{first}</Box>
-        <Box style={column}>
-          <TopFirst first={sideBySide ? 3 : 1}>
-            {second?.type === Fragment ? second.props.children : second}
-          </TopFirst>
-        </Box>
-      </TopFirst>
+      <Box style={column}>{first}</Box>
+      <Box style={column}>
+        <TopFirst first={sideBySide ? 3 : 1}>
+          {second?.type === Fragment ? second.props.children : second}
+        </TopFirst>
+      </Box>
     </Box>
   );
 }

@@ -1,4 +1,4 @@
 /** A phone detaches a covered screen by itself. */
-export default function ScreenCover({ children }) {
+export default function Cover({ children }) {
   return children;
 }

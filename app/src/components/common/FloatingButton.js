@@ -7,17 +7,8 @@ const DIAMETER = 56;
 /** What scrolling content leaves free at its end, so that the button covers none of it. */
 export const FLOATING_CLEARANCE = DIAMETER + 2 * sizes.page;
 
-export default function FloatingButton({ label, onPress }) {
-  return (
-    <IconButton
-      label={label}
-      icon="add"
-      size={30}
-      color={colors.surface}
-      onPress={onPress}
-      style={styles.button}
-    />
-  );
+export default function FloatingButton(button) {
+  return <IconButton icon="add" size={30} color={colors.surface} style={styles.button} {...button} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { colors } from "../../constants/theme";
-import { Glyph } from "./primitives";
+import { drawGlyph } from "./primitives";
 
 export default function Icon({ name, size = 20, color = colors.muted, style }) {
-  return <Glyph name={name} size={size} color={color} style={style} aria-hidden />;
+  return drawGlyph({ name, size, color, style, "aria-hidden": true });
 }

@@ -1,6 +1,7 @@
-import { Children, startTransition, useLayoutEffect, useRef, useState } from "react";
+import { Children, startTransition, use, useLayoutEffect, useRef, useState } from "react";
 import { afterPaint } from "../../services/afterPaint";
 import { createSignal } from "../../sync/signal";
+import { AheadContext } from "./Cover.web";
 
 // A browser can measure before it paints, so here children are added until they reach the fold.
 
@@ -8,6 +9,7 @@ const ROOM = { height: "100vh", width: "100%", flexShrink: 0 };
 const grew = createSignal();
 
 function isInView(room) {
+  if (room.closest(".covered")) return false;
   // Whatever holds the room and is shorter than it must be what scrolls.
   let scroller = room;
   while (scroller.parentElement && scroller.offsetHeight >= room.offsetHeight)
@@ -18,12 +20,13 @@ function isInView(room) {
 /** Holds the place of the children to come, which keeps whatever follows them below the fold. */
 function Rest({ onInView, onPainted }) {
   const room = useRef();
+  const isAhead = use(AheadContext);
   useLayoutEffect(() => {
     const look = () => isInView(room.current) && onInView();
     look();
-    afterPaint().then(onPainted);
     return grew.listen(look);
-  });
+  }, [onInView]);
+  useLayoutEffect(() => void (isAhead || afterPaint().then(onPainted)));
   return <div ref={room} style={ROOM} />;
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { remembered } from "../../../../rules/calendar/remembered";
 import { colors, typefaces } from "../../constants/theme";
-import { Text } from "./primitives";
+import { drawText } from "./primitives";
 
 const inked = remembered((color) => StyleSheet.create({ ink: { color } }).ink);
 
@@ -14,7 +14,11 @@ export default function Words({
   style,
   ...rest
 }) {
-  return <Text numberOfLines={lines} style={[styles[size], styles[weight], inked(color), style]} {...rest} />;
+  return drawText({
+    numberOfLines: lines,
+    style: [styles[size], styles[weight], inked(color), style],
+    ...rest,
+  });
 }
 
 const styles = StyleSheet.create({

@@ -1,26 +1,58 @@
-/* A covered screen keeps its layout and scrolling, but is not styled, painted or reached by the Tab key. */
+/* What is covered keeps its layout and scrolling, but is not styled, painted or reached by the Tab key. */
 
 .screen {
   flex: 1 1 0;
   contain: strict;
 }
 
+/* Contained, so that a change within it lays out nothing around it. */
 .screen-content {
   position: absolute;
-  inset: 0;
+  width: 100%;
+  height: 100%;
+  contain: strict;
   display: flex;
   flex-direction: column;
 }
 
+.one-of {
+  flex: 1 1 auto;
+  min-height: 0;
+  display: grid;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr);
+}
+
+.part {
+  grid-area: 1 / 1;
+  display: flex;
+  flex-direction: column;
+}
+
+.part.ahead {
+  contain: strict;
+}
+
+/* The stack gives a preloaded screen no layout, which is half of the work to be done ahead. */
+[style="display: none;"]:has(.screen.ahead) {
+  display: flex !important;
+}
+
+.ahead,
 .covered {
   visibility: hidden;
+}
+
+.covered {
   content-visibility: hidden;
 }
 
 /* Covering a screen changes these two, and every element in it would be styled again to inherit them. */
 @supports (content-visibility: hidden) {
-  .screen-content {
+  .covered > .screen-content {
     visibility: visible;
+  }
+
+  .screen-content {
     pointer-events: auto;
   }
 }

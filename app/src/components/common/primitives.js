@@ -1,12 +1,16 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Ionicons } from "@react-native-vector-icons/ionicons/static";
+import { Pressable, StyleSheet, Text } from "react-native";
 
 // What the kit is made of. A Box is a View that only lays out: it cannot be measured, and an absolutely placed
 // child needs a View or Panel around it.
 
-export { Ionicons as Glyph } from "@react-native-vector-icons/ionicons/static";
-export { View as Box, Text } from "react-native";
+export { View as Box } from "react-native";
 
-export const PressTarget = ({ style, ...rest }) => (
+export const drawText = (props) => <Text {...props} />;
+
+export const drawGlyph = (props) => <Ionicons {...props} />;
+
+export const drawPressTarget = ({ style, drawAhead, ...rest }) => (
   <Pressable style={({ pressed }) => [style, pressed && styles.pressed]} {...rest} />
 );
 

@@ -1,14 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, useDeferredValue, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { findDebts, inReviewOrder } from "../../../../rules/debts/debtLists";
 import { stepGaps } from "../../../../rules/workflow/progress";
 import { stepNamed } from "../../../../rules/workflow/steps";
 import { sizes } from "../../constants/theme";
 import { useRowsInView } from "../../hooks/useLayout";
 import { useWorkspace } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 import { sharedWork } from "../../utils/sharedWork";
 import EmptyState from "../common/EmptyState";
+import { Box } from "../common/primitives";
 import SearchBox from "../common/SearchBox";
 import Section from "../common/Section";
 import GapsNotice from "../workflow/GapsNotice";
@@ -20,7 +21,6 @@ const forReview = sharedWork(inReviewOrder);
 
 /** The Debts step: the case's debts by class, largest first. */
 export default memo(function DebtList({ workflow }) {
-  const navigation = useNavigation();
   const { readOnly } = useWorkspace();
   const [query, setQuery] = useState("");
   const shownQuery = useDeferredValue(query);
@@ -33,7 +33,7 @@ export default memo(function DebtList({ workflow }) {
   const rowsInView = useRowsInView({ rowHeight: 66, otherHeight: 500 });
   const add = !readOnly && {
     label: "Add creditor",
-    onPress: () => navigation.navigate("NewDebt", { caseId: workflow.caseRecord.id }),
+    ...leadingTo("NewDebt", { caseId: workflow.caseRecord.id }),
   };
 
   if (!ordered.length) {
@@ -58,7 +58,7 @@ export default memo(function DebtList({ workflow }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <Box style={styles.header}>
           <GapsNotice gaps={gaps} />
           <DebtSummary workflow={workflow} />
           <Section title="Creditors" action={add}>
@@ -71,7 +71,7 @@ export default memo(function DebtList({ workflow }) {
               />
             )}
           </Section>
-        </View>
+        </Box>
       }
       ListEmptyComponent={
         <EmptyState

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { debtKind } from "../../../../rules/debts/debtKind";
@@ -8,6 +7,7 @@ import { debtGaps } from "../../../../rules/workflow/progress";
 import { collateralTitle, debtClassOf } from "../../../../rules/workflow/totals";
 import { colors, corners, sizes } from "../../constants/theme";
 import { useRoomForIcons } from "../../hooks/useRoomForIcons";
+import { leadingTo } from "../../navigation/moves";
 import { dotted } from "../../utils/when";
 import Divider from "../common/Divider";
 import ListRow from "../common/ListRow";
@@ -24,7 +24,6 @@ function detailOf(debt, workflow, gaps) {
 
 /** One debt. The rows of a list join up into a card. */
 function DebtRow({ debt, workflow, isFirst, isLast }) {
-  const navigation = useNavigation();
   const hasRoom = useRoomForIcons();
   const { label, icon } = debtClassLooks[debtClassOf(debt)];
   const asset = workflow.assets[debt.collateralId];
@@ -37,7 +36,7 @@ function DebtRow({ debt, workflow, isFirst, isLast }) {
         title={debt.creditorName}
         subtitle={dotted(label, detailOf(debt, workflow, gaps))}
         trailing={<RowFigure cents={debt.amountCents} kind="debt" id={debt.id} />}
-        onPress={() => navigation.navigate("EditDebt", { caseId: debt.caseId, recordId: debt.id })}
+        {...leadingTo("EditDebt", { caseId: debt.caseId, recordId: debt.id })}
       />
       {!isLast && <Divider />}
     </Box>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { useAddFiles } from "../../hooks/useAddFiles";
 import { usePaneWidth } from "../../hooks/useLayout";
@@ -8,6 +8,7 @@ import { failureOf } from "../../hooks/useUploadState";
 import { useWaiting } from "../../hooks/useWaiting";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
+import { Box } from "../common/primitives";
 import DropZone from "../files/DropZone";
 import { itemSummary, statusPills, typeIcons } from "./documentLooks";
 import UploadRow from "./UploadRow";
@@ -40,11 +41,11 @@ export default function ChecklistRow({ item, children, ...button }) {
         {...button}
       />
       {uploads.length > 0 && (
-        <View style={styles.uploads}>
+        <Box style={styles.uploads}>
           {uploads.map((upload) => (
             <UploadRow key={upload.id} document={upload} />
           ))}
-        </View>
+        </Box>
       )}
       {children}
     </DropZone>

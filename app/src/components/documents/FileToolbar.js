@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { formatSize, PDF } from "../../../../rules/files/fileTypes";
 import { countOf } from "../../../../rules/text";
 import { colors, sizes } from "../../constants/theme";
@@ -9,6 +9,7 @@ import { dayInWords, dotted } from "../../utils/when";
 import IconButton from "../common/IconButton";
 import { layout } from "../common/layout";
 import Pill from "../common/Pill";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import PickButtons from "../files/PickButtons";
@@ -23,13 +24,13 @@ export default function FileToolbar({ file, row, onDelete }) {
   const [isAdding, setAdding] = useState(false);
   if (file.upload) {
     return (
-      <View style={[styles.toolbar, styles.padded]}>
+      <Box style={[styles.toolbar, styles.padded]}>
         <UploadRow document={file} />
-      </View>
+      </Box>
     );
   }
   return (
-    <View style={styles.toolbar}>
+    <Box style={styles.toolbar}>
       <Row gap={0} style={styles.facts}>
         <Row wrap gap={8} style={[layout.fill, styles.wrapped]}>
           <Pill {...statusPills[file.status]} />
@@ -56,11 +57,11 @@ export default function FileToolbar({ file, row, onDelete }) {
         )}
       </Row>
       {isAdding && (
-        <View style={styles.padded}>
+        <Box style={styles.padded}>
           <PickButtons onFiles={(files) => addFiles(files).then(() => setAdding(false))} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAddFiles } from "../../hooks/useAddFiles";
 import { useDocumentActions } from "../../hooks/useDocumentActions";
 import { useWorkspace } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 import Row from "../common/Row";
 import RowPanel from "../common/RowPanel";
 import TextLink from "../common/TextLink";
@@ -10,7 +10,6 @@ import PickButtons from "../files/PickButtons";
 import ChecklistRow from "./ChecklistRow";
 
 function RowActions({ row, onPicked }) {
-  const navigation = useNavigation();
   const { setRequired } = useDocumentActions();
   const addFiles = useAddFiles(row);
 
@@ -27,10 +26,7 @@ function RowActions({ row, onPicked }) {
           label={row.required ? "Mark not required" : "Mark required"}
           onPress={() => setRequired(row, !row.required)}
         />
-        <TextLink
-          label="Edit"
-          onPress={() => navigation.navigate("EditDocument", { caseId: row.caseId, recordId: row.id })}
-        />
+        <TextLink label="Edit" {...leadingTo("EditDocument", { caseId: row.caseId, recordId: row.id })} />
       </Row>
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { formatSize } from "../../../../rules/files/fileTypes";
 import { colors, corners, sizes, tones } from "../../constants/theme";
 import { useWorkspace } from "../../hooks/useSession";
@@ -8,6 +8,7 @@ import { dotted } from "../../utils/when";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import ProgressMeter from "../common/ProgressMeter";
 import Row from "../common/Row";
 import Tappable from "../common/Tappable";
@@ -34,21 +35,21 @@ export default function UploadRow({ document }) {
   const { text: color, ground } = tones[tone];
 
   return (
-    <View style={[styles.upload, { backgroundColor: ground }]}>
+    <Box style={[styles.upload, { backgroundColor: ground }]}>
       <Row gap={4}>
         <Tappable
           style={styles.file}
           onPress={() => navigation.navigate("Document", { caseId, recordId: id })}
         >
           <Icon name={icon} color={color} />
-          <View style={layout.fill}>
+          <Box style={layout.fill}>
             <Words size="small" weight="semibold" lines={1}>
               {name}
             </Words>
             <Words size="small" color={color}>
               {dotted(words, !failure && formatSize(upload.sizeBytes))}
             </Words>
-          </View>
+          </Box>
         </Tappable>
         {failure && retry && <TextLink label="Retry" color={tones.blue.text} onPress={retry} />}
         {!readOnly && (
@@ -56,7 +57,7 @@ export default function UploadRow({ document }) {
         )}
       </Row>
       {(failure || percent !== undefined) && (
-        <View style={styles.foot}>
+        <Box style={styles.foot}>
           {failure ? (
             <Words role="alert" size="small" color={color}>
               {failure}
@@ -64,9 +65,9 @@ export default function UploadRow({ document }) {
           ) : (
             <ProgressMeter label={`Uploading ${name}`} percent={percent} />
           )}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

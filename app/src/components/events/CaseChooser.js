@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { limits } from "../../../../rules/limits";
 import { useCaseList } from "../../hooks/useCaseList";
@@ -8,6 +8,7 @@ import ActionButton from "../common/ActionButton";
 import Dialog from "../common/Dialog";
 import EmptyState from "../common/EmptyState";
 import ListRow from "../common/ListRow";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import SearchBox from "../common/SearchBox";
 import NotLoaded from "../sync/NotLoaded";
@@ -32,7 +33,7 @@ export default function CaseChooser({ onChoose, onDismiss }) {
         maxLength={limits.searchCharacters}
         autoFocus
       />
-      <View style={styles.results}>
+      <Box style={styles.results}>
         {cases.slice(0, SHOWN).map((record) => (
           <ListRow
             key={record.id}
@@ -44,7 +45,7 @@ export default function CaseChooser({ onChoose, onDismiss }) {
           />
         ))}
         {!cases.length && nothing}
-      </View>
+      </Box>
       <Row>
         <ActionButton label="Cancel" variant="secondary" share onPress={onDismiss} />
         <ActionButton label="No case" variant="secondary" share onPress={() => onChoose("")} />

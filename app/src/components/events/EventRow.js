@@ -6,7 +6,7 @@ import { colors } from "../../constants/theme";
 import { useDebtorName } from "../../hooks/useEvents";
 import { useNow } from "../../hooks/useNow";
 import { useOpenCase } from "../../hooks/useOpenCase";
-import { openEvent } from "../../navigation/eventMoves";
+import { leadingToEvent } from "../../navigation/eventMoves";
 import { eventLine } from "../../utils/eventWords";
 import { dotted } from "../../utils/when";
 import IconTile from "../common/IconTile";
@@ -24,7 +24,7 @@ export default memo(function EventRow({ event, underItsDay = false, explains = f
   const debtorName = useDebtorName(event);
   const tone = toneOfEvent(event, now);
   return (
-    <Tappable onPress={() => openEvent(event.id, openCaseId)} style={styles.row}>
+    <Tappable {...leadingToEvent(event.id, openCaseId)} style={styles.row}>
       {underItsDay ? (
         <IconTile icon={eventLooks[event.type].icon} tone={tone} />
       ) : (

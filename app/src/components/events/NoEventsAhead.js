@@ -1,12 +1,12 @@
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
-import { startNewEvent } from "../../navigation/eventMoves";
+import { leadingToNewEvent } from "../../navigation/eventMoves";
 import EmptyState from "../common/EmptyState";
 
 export default function NoEventsAhead() {
   const { readOnly } = useWorkspace();
   const openCase = useOpenCase();
-  const addEvent = () => startNewEvent(openCase && { caseId: openCase.id });
+  const addEvent = leadingToNewEvent(openCase && { caseId: openCase.id });
   return (
     <EmptyState
       icon="calendar-outline"
@@ -16,7 +16,7 @@ export default function NoEventsAhead() {
           ? "Once the case has its petition date and 341 meeting date, its deadlines are counted for you."
           : "Meetings, court dates and deadlines appear here."
       }
-      action={!readOnly && { label: "Add an event", variant: "secondary", onPress: addEvent }}
+      action={!readOnly && { label: "Add an event", variant: "secondary", ...addEvent }}
     />
   );
 }

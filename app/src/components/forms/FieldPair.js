@@ -1,13 +1,14 @@
 import { Children } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
+import { Box } from "../common/primitives";
 
 /** Short fields side by side, for as long as they fit. */
 export default function FieldPair({ children }) {
   return (
-    <View style={styles.pair}>
-      {Children.map(children, (child) => child && <View style={styles.half}>{child}</View>)}
-    </View>
+    <Box style={styles.pair}>
+      {Children.map(children, (child) => child && <Box style={styles.half}>{child}</Box>)}
+    </Box>
   );
 }
 

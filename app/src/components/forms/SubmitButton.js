@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { useStore } from "../../utils/store";
 import ActionButton from "../common/ActionButton";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import FormFailure from "./FormFailure";
 
@@ -9,7 +10,7 @@ import FormFailure from "./FormFailure";
 export default function SubmitButton({ form, otherAction, ...button }) {
   const isSubmitting = useStore(form.busy);
   return (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       <FormFailure form={form} />
       <Row>
         {otherAction && (
@@ -23,7 +24,7 @@ export default function SubmitButton({ form, otherAction, ...button }) {
         )}
         <ActionButton share onPress={form.submit} busy={isSubmitting} {...button} />
       </Row>
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { View } from "react-native";
-import { startNewEvent } from "../../navigation/eventMoves";
-import { startNewCase } from "../../navigation/moves";
+import { leadingToNewEvent } from "../../navigation/eventMoves";
+import { leadingToNewCase } from "../../navigation/moves";
 import ActionButton from "../common/ActionButton";
 import Dialog from "../common/Dialog";
 import Divider from "../common/Divider";
 import FloatingButton from "../common/FloatingButton";
 import ListRow from "../common/ListRow";
+import { Box } from "../common/primitives";
 
 /** Home's "+", which offers a new case or a new event. */
 export default function AddChooser() {
@@ -25,20 +25,20 @@ export default function AddChooser() {
       <FloatingButton label="Add" onPress={() => setOpen(true)} />
       {isOpen && (
         <Dialog title="Add" onDismiss={close}>
-          <View>
+          <Box>
             <ListRow
               icon="briefcase-outline"
               subtitle="Chapter 7, 11 or 13"
-              {...choice("New case", startNewCase)}
+              {...choice("New case", leadingToNewCase.onPress)}
             />
             <Divider />
             <ListRow
               icon="calendar-outline"
               tone="violet"
               subtitle="Meeting, court date or deadline"
-              {...choice("New event", startNewEvent)}
+              {...choice("New event", leadingToNewEvent().onPress)}
             />
-          </View>
+          </Box>
           <ActionButton label="Cancel" variant="secondary" onPress={close} />
         </Dialog>
       )}

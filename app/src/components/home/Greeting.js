@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import { useUser } from "../../hooks/useSession";
 import Avatar from "../common/Avatar";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import SyncBadge from "../sync/SyncBadge";
@@ -21,22 +22,22 @@ export default function Greeting() {
   const { displayName } = useUser();
   const { top } = useSafeAreaInsets();
   return (
-    <View>
+    <Box>
       {useIsFocused() && <StatusBar style="dark" />}
       <Row style={[styles.bar, { paddingTop: top + sizes.gap }]}>
         <Avatar name={displayName} />
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Words size="small" color={colors.muted} lines={1}>
             Good {partOfDay()},
           </Words>
           <Words role="heading" aria-level={1} size="heading" weight="bold" lines={1}>
             {displayName}
           </Words>
-        </View>
+        </Box>
         <SyncBadge />
       </Row>
       <SyncBanner />
-    </View>
+    </Box>
   );
 }
 

@@ -4,7 +4,7 @@ import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { colors } from "../../constants/theme";
 import { useNow } from "../../hooks/useNow";
 import { useRecord, useSynced } from "../../hooks/useSynced";
-import { openEvent } from "../../navigation/eventMoves";
+import { leadingToEvent } from "../../navigation/eventMoves";
 import { dashboardRead } from "../../sync/reads/caseReads";
 import { startTime, timeUntil } from "../../utils/eventWords";
 import { dayInWords, dotted } from "../../utils/when";
@@ -28,7 +28,7 @@ export default function NextUp({ event }) {
     "cloud-done-outline": isReady && "Case ready offline",
   };
   return (
-    <Panel onPress={() => openEvent(event.id)} style={styles.card}>
+    <Panel {...leadingToEvent(event.id)} style={styles.card}>
       <Courthouse width={128} />
       <Words size="small" weight="semibold" color={colors.onDeep} style={styles.when}>
         {dotted("Next up", timeUntil(event, now))}

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { useHasTwoColumns, usePaneWidth } from "../../hooks/useLayout";
 import { useRead } from "../../hooks/useRead";
@@ -10,6 +10,7 @@ import CaseTile from "../cases/CaseTile";
 import NoCasesYet from "../cases/NoCasesYet";
 import EmptyState from "../common/EmptyState";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Section from "../common/Section";
 import NotLoaded from "../sync/NotLoaded";
 
@@ -59,11 +60,11 @@ function RecentTiles({ ids }) {
 export default function RecentCases() {
   const { ids, ...state } = useRecentCases();
   return (
-    <View role="region" aria-label="Recent cases">
+    <Box role="region" aria-label="Recent cases">
       <Section title="Recent cases" action={ids.length > 0 && { label: "See all", onPress: showCases }}>
         {ids.length ? <RecentTiles ids={ids} /> : <NothingRecent state={state} />}
       </Section>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { colors } from "../../constants/theme";
 import { navigationRef } from "../../navigation/moves";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Section from "../common/Section";
 import Words from "../common/Words";
 import EventRows from "../events/EventRows";
@@ -18,10 +18,10 @@ export default function UpcomingEvents({ agenda: { next, later, state } }) {
     <NotLoaded state={state} what="your events" cards={1} />
   );
   return (
-    <View role="region" aria-label="Upcoming events">
+    <Box role="region" aria-label="Upcoming events">
       <Section title="Upcoming events" action={next && { label: "See all", onPress: showAll }}>
         {later.length ? <EventRows events={later} /> : nothing}
       </Section>
-    </View>
+    </Box>
   );
 }

@@ -1,18 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import { leadingTo } from "../../navigation/moves";
 import { dayInWords, dotted } from "../../utils/when";
 import IconButton from "../common/IconButton";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import WaitingPill from "../sync/WaitingPill";
 
 export default function EarlierNote({ note, canEdit }) {
-  const navigation = useNavigation();
-  const edit = () => navigation.navigate("EditNote", { caseId: note.caseId, recordId: note.id });
+  const edit = leadingTo("EditNote", { caseId: note.caseId, recordId: note.id });
   return (
-    <View style={styles.note}>
+    <Box style={styles.note}>
       <Row gap={8}>
         <Words size="small" weight="semibold" color={colors.muted} style={layout.fill}>
           {dotted(note.authorName, dayInWords(note.date))}
@@ -24,13 +24,13 @@ export default function EarlierNote({ note, canEdit }) {
             icon="create-outline"
             size={18}
             color={colors.brand}
-            onPress={edit}
+            {...edit}
             style={styles.edit}
           />
         )}
       </Row>
       <Words selectable>{note.text}</Words>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
-import { View } from "react-native";
 import { checklistProgress } from "../../../../rules/tasks/checklist";
 import { colors } from "../../constants/theme";
 import { layout } from "../common/layout";
 import Panel from "../common/Panel";
 import Pill from "../common/Pill";
+import { Box } from "../common/primitives";
 import ProgressMeter from "../common/ProgressMeter";
 import Row from "../common/Row";
 import Words from "../common/Words";
@@ -13,10 +13,10 @@ export default function TaskProgress({ tasks, today }) {
   return (
     <Panel>
       <Row gap={8}>
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Words weight="bold">Checklist</Words>
           <Words size="small" color={colors.muted}>{`${done} of ${tasks.length} done`}</Words>
-        </View>
+        </Box>
         {overdue > 0 && <Pill label={`${overdue} overdue`} tone="red" />}
         <Words size="display" weight="bold" color={colors.brand}>{`${percent}%`}</Words>
       </Row>

@@ -1,15 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, startTransition, useOptimistic } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { isOverdue } from "../../../../rules/tasks/checklist";
 import { dueDateOf, followsCase, offsetInWords } from "../../../../rules/tasks/dueDates";
 import { colors, tones } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 import { showFailure } from "../../services/questions";
 import { dayInWords, dotted } from "../../utils/when";
 import IconButton from "../common/IconButton";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import CheckField from "../forms/CheckField";
@@ -24,7 +25,6 @@ function dueInWords(task, caseRecord) {
 
 export default memo(function TaskRow({ task, today }) {
   const workspace = useWorkspace();
-  const navigation = useNavigation();
   const caseRecord = useOpenCase();
   const [isTicked, showTick] = useOptimistic(task.done);
   const tick = (done) =>
@@ -33,7 +33,7 @@ export default memo(function TaskRow({ task, today }) {
       await workspace.update("task", task, { done }).catch((error) => void showFailure(error));
     });
   const isLate = isOverdue(task, today);
-  const edit = () => navigation.navigate("EditTask", { caseId: task.caseId, recordId: task.id });
+  const edit = leadingTo("EditTask", { caseId: task.caseId, recordId: task.id });
   return (
     <Row gap={4}>
       <CheckField
@@ -43,7 +43,7 @@ export default memo(function TaskRow({ task, today }) {
         onChange={tick}
         frameStyle={layout.fill}
       >
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Words
             weight={task.done ? "regular" : "semibold"}
             color={task.done ? colors.muted : colors.ink}
@@ -58,7 +58,7 @@ export default memo(function TaskRow({ task, today }) {
           >
             {dotted(isLate && "Overdue", dueInWords(task, caseRecord))}
           </Words>
-        </View>
+        </Box>
       </CheckField>
       <WaitingPill kind="task" id={task.id} />
       {!workspace.readOnly && (
@@ -66,7 +66,7 @@ export default memo(function TaskRow({ task, today }) {
           label={`Edit ${task.title}`}
           icon="create-outline"
           size={20}
-          onPress={edit}
+          {...edit}
           style={styles.edit}
         />
       )}

@@ -28,7 +28,7 @@ export default memo(function StepCircles({ workflow, ...choice }) {
   return <StepStrip label="Workflow steps" steps={steps} standingOf={standingOf} {...choice} />;
 });
 
-export function StepStrip({ label, steps, standingOf, current, onChoose }) {
+export function StepStrip({ label, steps, standingOf, current, onChoose, drawAhead }) {
   return (
     <Box style={styles.strip}>
       <Box role="tablist" aria-label={label} style={styles.steps}>
@@ -43,6 +43,7 @@ export function StepStrip({ label, steps, standingOf, current, onChoose }) {
               aria-label={step.label + look.said}
               aria-selected={isCurrent}
               onPress={() => onChoose(step)}
+              drawAhead={isCurrent || !drawAhead ? undefined : () => drawAhead(step.name)}
               style={styles.step}
             >
               {place < steps.length - 1 && (

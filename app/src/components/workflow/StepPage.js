@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useImperativeHandle } from "react";
 import { StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { steps } from "../../../../rules/workflow/steps";
 import { useSectionForm } from "../../hooks/useSectionForm";
-import CasePage from "../cases/CasePage";
 import ActionButton from "../common/ActionButton";
+import { PageBody } from "../common/Page";
 import DebtList from "../debts/DebtList";
 import FormFailure from "../forms/FormFailure";
-import StepCircles from "./StepCircles";
 import StepFields from "./StepFields";
 
-/** One step of the workflow, between its circles and its Back and Next. Any way out of it saves it first. */
-export default memo(function StepPage({ step, workflow }) {
+/** One step of the workflow, over its Back and Next. Any way out of it saves it first. */
+export default memo(function StepPage({ ref, step, workflow, drawAhead }) {
   const navigation = useNavigation();
   const form = useSectionForm(step, workflow);
   const place = steps.indexOf(step);
@@ -24,29 +23,36 @@ export default memo(function StepPage({ step, workflow }) {
     if (target) navigation.setParams({ step: target.name });
     else navigation.navigate("Overview");
   });
+  useImperativeHandle(ref, () => ({ leaveFor }));
 
   return (
-    <CasePage
+    <PageBody
       narrow
       scrolls={!listsDebts}
-      belowBar={<StepCircles workflow={workflow} current={step} onChoose={leaveFor} />}
       footer={
         <>
           <FormFailure form={form} />
           {previous && (
-            <ActionButton label="Back" variant="secondary" share onPress={() => leaveFor(previous)} />
+            <ActionButton
+              label="Back"
+              variant="secondary"
+              share
+              onPress={() => leaveFor(previous)}
+              drawAhead={() => drawAhead(previous.name)}
+            />
           )}
           <ActionButton
             label={next ? `Next: ${next.label}` : "Finish"}
             share
             onPress={() => leaveFor(next, { reviewed: true })}
+            drawAhead={next && (() => drawAhead(next.name))}
             style={styles.next}
           />
         </>
       }
     >
       {listsDebts ? <DebtList workflow={workflow} /> : <StepFields form={form} step={step} />}
-    </CasePage>
+    </PageBody>
   );
 });
 

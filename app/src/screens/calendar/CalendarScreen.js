@@ -5,20 +5,24 @@ import RemindersBanner from "../../components/calendar/RemindersBanner";
 import UpcomingList from "../../components/calendar/UpcomingList";
 import FilterTabs from "../../components/common/FilterTabs";
 import FloatingButton from "../../components/common/FloatingButton";
+import OneOf from "../../components/common/OneOf";
 import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
+import { useOnceIdle } from "../../hooks/useOnceIdle";
 import { useWorkspace } from "../../hooks/useSession";
-import { startNewEvent } from "../../navigation/eventMoves";
+import { leadingToNewEvent } from "../../navigation/eventMoves";
 
 const views = [
   { value: "month", label: "Month" },
   { value: "upcoming", label: "Upcoming" },
 ];
+const viewNames = views.map(({ value }) => value);
 
 export default function CalendarScreen({ navigation, route }) {
   const { readOnly } = useWorkspace();
   const [day, setDay] = useState(calendarDateOf);
   const isList = route.params?.view === "upcoming";
+  const shown = isList ? "upcoming" : "month";
   const show = (view) => navigation.setParams({ view });
 
   function showToday() {
@@ -32,21 +36,15 @@ export default function CalendarScreen({ navigation, route }) {
       bar={<TopBar title="Calendar" action={{ label: "Today", icon: "today-outline", onPress: showToday }} />}
       floating={
         !readOnly && (
-          <FloatingButton
-            label="New event"
-            onPress={() => startNewEvent(isList ? undefined : { date: day })}
-          />
+          <FloatingButton label="New event" {...leadingToNewEvent(isList ? undefined : { date: day })} />
         )
       }
     >
       <RemindersBanner />
-      <FilterTabs
-        label="Calendar view"
-        options={views}
-        value={isList ? "upcoming" : "month"}
-        onChange={show}
-      />
-      {isList ? <UpcomingList /> : <MonthView day={day} onChoose={setDay} />}
+      <FilterTabs label="Calendar view" options={views} value={shown} onChange={show} />
+      <OneOf shown={shown} ahead={useOnceIdle(viewNames) ?? []}>
+        {(view) => (view === "upcoming" ? <UpcomingList /> : <MonthView day={day} onChoose={setDay} />)}
+      </OneOf>
     </Page>
   );
 }

@@ -12,7 +12,7 @@ import { useNow } from "../../hooks/useNow";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
 import { useWaiting } from "../../hooks/useWaiting";
-import { startNewEvent } from "../../navigation/eventMoves";
+import { leadingToNewEvent } from "../../navigation/eventMoves";
 
 export default function CaseEventsScreen() {
   const { id: caseId } = useOpenCase();
@@ -41,9 +41,7 @@ export default function CaseEventsScreen() {
   );
 
   return (
-    <CasePage
-      floating={!readOnly && <FloatingButton label="New event" onPress={() => startNewEvent({ caseId })} />}
-    >
+    <CasePage floating={!readOnly && <FloatingButton label="New event" {...leadingToNewEvent({ caseId })} />}>
       {datesWait.includes(true) && (
         <Notice
           tone="amber"

@@ -5,7 +5,7 @@ import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
 import { useHasTwoColumns, useIsWide } from "../../hooks/useLayout";
 import { useWorkspace } from "../../hooks/useSession";
-import { startNewCase } from "../../navigation/moves";
+import { leadingToNewCase } from "../../navigation/moves";
 
 export default function CaseListScreen() {
   const { readOnly } = useWorkspace();
@@ -23,7 +23,7 @@ export default function CaseListScreen() {
     <Page
       scrolls={false}
       bar={<TopBar title="Cases" />}
-      floating={!readOnly && <FloatingButton label="New case" onPress={startNewCase} />}
+      floating={!readOnly && <FloatingButton label="New case" {...leadingToNewCase} />}
     >
       <CaseBrowser columns={columns} />
     </Page>

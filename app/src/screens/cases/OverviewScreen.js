@@ -1,3 +1,4 @@
+import { memo } from "react";
 import CallShortcut from "../../components/cases/CallShortcut";
 import CaseActions from "../../components/cases/CaseActions";
 import CaseFacts from "../../components/cases/CaseFacts";
@@ -16,47 +17,50 @@ import MeetingNotes from "../../components/notes/MeetingNotes";
 import PacketShortcut from "../../components/packet/PacketShortcut";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 
-export default function OverviewScreen({ navigation }) {
+const Cards = memo(function Cards({ caseId }) {
+  return (
+    <Columns
+      first={
+        <>
+          <CaseStanding>
+            <DocumentsMeter />
+          </CaseStanding>
+          <Row gap={8}>
+            <CallShortcut />
+            <IntakeShortcut />
+            <PacketShortcut />
+            <Shortcut label="History" icon="time-outline" {...leadingTo("History", { caseId })} />
+          </Row>
+          <IntakeNudge />
+          <CaseFacts />
+          <CaseFigures />
+        </>
+      }
+      second={
+        <>
+          <MeetingNotes />
+          <ComingUp />
+          <LatestChanges />
+          <CaseActions />
+        </>
+      }
+    />
+  );
+});
+
+export default function OverviewScreen() {
   const { id: caseId } = useOpenCase();
   const { readOnly } = useWorkspace();
   const edit = {
     label: "Edit",
     icon: "create-outline",
-    onPress: () => navigation.navigate("EditCase", { caseId }),
+    ...leadingTo("EditCase", { caseId }),
   };
   return (
     <CasePage standsAlone action={!readOnly && edit}>
-      <Columns
-        first={
-          <>
-            <CaseStanding>
-              <DocumentsMeter />
-            </CaseStanding>
-            <Row gap={8}>
-              <CallShortcut />
-              <IntakeShortcut />
-              <PacketShortcut />
-              <Shortcut
-                label="History"
-                icon="time-outline"
-                onPress={() => navigation.navigate("History", { caseId })}
-              />
-            </Row>
-            <IntakeNudge />
-            <CaseFacts />
-            <CaseFigures />
-          </>
-        }
-        second={
-          <>
-            <MeetingNotes />
-            <ComingUp />
-            <LatestChanges />
-            <CaseActions />
-          </>
-        }
-      />
+      <Cards caseId={caseId} />{" "}
     </CasePage>
   );
 }

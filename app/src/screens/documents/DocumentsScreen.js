@@ -13,15 +13,16 @@ import { useAddFiles } from "../../hooks/useAddFiles";
 import { useChecklist } from "../../hooks/useChecklist";
 import { useCaseDashboard, useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 
 const NO_CHECKLIST_YET = "The checklist appears once this new case has been sent. You can add files now.";
 
-export default function DocumentsScreen({ navigation }) {
+export default function DocumentsScreen() {
   const { id: caseId } = useOpenCase();
   const { readOnly } = useWorkspace();
   const { items, looseUploads, progress } = useChecklist();
   const hasChecklist = Boolean(useCaseDashboard().summary);
-  const askClient = { label: "Ask the client", onPress: () => navigation.navigate("Intake", { caseId }) };
+  const askClient = { label: "Ask the client", ...leadingTo("Intake", { caseId }) };
 
   return (
     <DropZone label="Add to this case" onFiles={useAddFiles()} disabled={readOnly} style={layout.fill}>
@@ -38,7 +39,7 @@ export default function DocumentsScreen({ navigation }) {
                 <TextLink
                   label="Add to checklist"
                   icon="add-circle-outline"
-                  onPress={() => navigation.navigate("NewDocument", { caseId })}
+                  {...leadingTo("NewDocument", { caseId })}
                   style={styles.addRow}
                 />
               )}

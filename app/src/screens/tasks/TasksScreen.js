@@ -10,19 +10,20 @@ import { useOpenCase } from "../../hooks/useOpenCase";
 import { useRead } from "../../hooks/useRead";
 import { useWorkspace } from "../../hooks/useSession";
 import { useRecords } from "../../hooks/useSynced";
+import { leadingTo } from "../../navigation/moves";
 import { processesRead } from "../../sync/reads/processesRead";
 
-export default function TasksScreen({ navigation }) {
+export default function TasksScreen() {
   const { readOnly } = useWorkspace();
   const { id: caseId } = useOpenCase();
   const tasks = useRecords("task", caseId);
   const firmProcesses = useRead(processesRead).summary?.items ?? [];
   const [isChoosing, setChoosing] = useState(false);
   const fromProcess = !readOnly && { label: "Add from a process", onPress: () => setChoosing(true) };
-  const addTask = () => navigation.navigate("NewTask", { caseId });
+  const addTask = leadingTo("NewTask", { caseId });
 
   return (
-    <CasePage floating={!readOnly && <FloatingButton label="New task" onPress={addTask} />}>
+    <CasePage floating={!readOnly && <FloatingButton label="New task" {...addTask} />}>
       {tasks.length ? (
         <TaskList tasks={tasks} action={fromProcess} />
       ) : (

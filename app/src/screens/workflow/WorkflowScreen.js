@@ -1,22 +1,50 @@
-import { useDeferredValue, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useDeferredValue, useRef, useState } from "react";
 import { unfinishedSteps } from "../../../../rules/workflow/progress";
 import { stepNamed, steps } from "../../../../rules/workflow/steps";
 import CasePage from "../../components/cases/CasePage";
+import OneOf from "../../components/common/OneOf";
+import StepCircles from "../../components/workflow/StepCircles";
 import StepPage from "../../components/workflow/StepPage";
 import { useCaseDashboard } from "../../hooks/useOpenCase";
 import { useWorkflow } from "../../hooks/useWorkflow";
 
 /** A save redraws every field of the step, and "Saved" does not wait for that. */
-function Step({ step, workflow }) {
-  return <StepPage step={step} workflow={useDeferredValue(workflow)} />;
+function Step({ workflow, ...page }) {
+  return <StepPage workflow={useDeferredValue(workflow)} {...page} />;
 }
 
 /** Shows the step in the address or, without one, the one last shown: at first, the first that is unfinished. */
 function ShownStep({ wanted }) {
   const workflow = useWorkflow();
-  const [step, setStep] = useState(() => wanted ?? unfinishedSteps(workflow)[0] ?? steps[0]);
-  if (wanted && wanted !== step) setStep(wanted);
-  return <Step key={step.name} step={step} workflow={workflow} />;
+  const [lastShown, setLastShown] = useState();
+  const step = wanted ?? lastShown ?? unfinishedSteps(workflow)[0] ?? steps[0];
+  if (useIsFocused() && step !== lastShown) setLastShown(step);
+
+  const [ahead, setAhead] = useState([]);
+  const drawAhead = useCallback((name) => {
+    setAhead([name]);
+    return () => setAhead((names) => names.filter((other) => other !== name));
+  }, []);
+  const page = useRef();
+  const choose = useCallback((target) => page.current.leaveFor(target), []);
+  return (
+    <CasePage
+      scrolls={false}
+      belowBar={<StepCircles workflow={workflow} current={step} onChoose={choose} drawAhead={drawAhead} />}
+    >
+      <OneOf shown={step.name} ahead={ahead}>
+        {(name) => (
+          <Step
+            ref={name === step.name ? page : undefined}
+            step={stepNamed(name)}
+            workflow={workflow}
+            drawAhead={drawAhead}
+          />
+        )}
+      </OneOf>
+    </CasePage>
+  );
 }
 
 export default function WorkflowScreen({ route }) {

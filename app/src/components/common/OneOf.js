@@ -1,0 +1,6 @@
+import { Fragment } from "react";
+
+/** Draws `children(shown)`, afresh whenever that name changes. A browser also draws those `ahead`, out of sight. */
+export default function OneOf({ shown, children: draw }) {
+  return <Fragment key={shown}>{draw(shown)}</Fragment>;
+}

@@ -10,5 +10,5 @@ export const containerLook = {
   documentTitle: { formatter: (options, route) => `${options?.title ?? route?.name} · Quittance` },
 };
 
-// Without flex a stack's screens do not scroll in a browser.
-export const stackLook = { headerShown: false, cardStyle: { flex: 1 } };
+// In a browser a stack's screens do not scroll without flex, and are laid out twice unless headers float.
+export const stackLook = { headerShown: false, headerMode: "float", cardStyle: { flex: 1 } };

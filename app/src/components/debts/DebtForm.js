@@ -1,4 +1,5 @@
-import { useRef } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { debtParts } from "../../../../rules/debts/debtFields";
 import { debtKind } from "../../../../rules/debts/debtKind";
 import { formatMoney } from "../../../../rules/money";
@@ -32,6 +33,13 @@ export default function DebtForm({ debt, title, onAnother }) {
     onSaved: () => (wantsAnother.current ? onAnother() : goBack()),
   });
 
+  // Not autoFocus, which a form that is drawn ahead would miss.
+  const awaitsName = useIsFocused() && !debt;
+  const { shownFields } = form;
+  useEffect(() => {
+    if (awaitsName) shownFields.get("creditorName").control.focus();
+  }, [awaitsName, shownFields]);
+
   async function saveAndStay() {
     if (wantsAnother.current) return;
     wantsAnother.current = true;
@@ -40,7 +48,7 @@ export default function DebtForm({ debt, title, onAnother }) {
   }
 
   const controlProps = {
-    creditorName: { autoFocus: !debt, children: <CreditorSuggestions form={form} /> },
+    creditorName: { children: <CreditorSuggestions form={form} /> },
     collateralId: { options: collateralOptions(workflow) },
   };
 

@@ -4,6 +4,7 @@ import SelectDropdown from "react-native-select-dropdown";
 import { filterByWords } from "../../../../rules/search";
 import { colors, corners, shadows, sizes, tones, typefaces } from "../../constants/theme";
 import { useFocusableFrame } from "../../hooks/useFocusableFrame";
+import { useMenuPlace } from "../../hooks/useMenuPlace";
 import { focusDialogInput } from "../../services/focus";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
@@ -27,6 +28,7 @@ export default function Dropdown({
 }) {
   const [query, setQuery] = useState("");
   const frame = useFocusableFrame(ref);
+  const [place, findPlace] = useMenuPlace(frame, options.length);
   const matching = useMemo(
     () => filterByWords(options, query, (option) => `${option.label} ${option.keywords ?? ""}`),
     [options, query],
@@ -62,11 +64,12 @@ export default function Dropdown({
 
   function onOpen() {
     setQuery("");
+    findPlace();
     if (isSearchable) focusDialogInput();
   }
 
   return (
-    <View ref={frame}>
+    <View ref={frame} collapsable={false}>
       <SelectDropdown
         data={matching}
         onSelect={(option) => onChange(option.value)}
@@ -77,7 +80,7 @@ export default function Dropdown({
         disableAutoScroll
         statusBarTranslucent
         dropdownOverlayColor={colors.clear}
-        dropdownStyle={styles.menu}
+        dropdownStyle={{ ...styles.menu, ...place }}
         search={isSearchable || undefined}
         onChangeSearchInputText={setQuery}
         searchPlaceHolder="Search"

@@ -7,6 +7,7 @@ import { colors } from "../../constants/theme";
 import { toTyped } from "../../utils/typedValues";
 import { Box } from "../common/primitives";
 import TextLink from "../common/TextLink";
+import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";
 import RowEditor from "./RowEditor";
 
@@ -27,11 +28,13 @@ export default function RowsField({ form, name, field, RowFields }) {
 
   return (
     <Box style={styles.rows}>
-      {ids.map((id) => (
-        <RowEditor key={id} form={form} name={`${name}.${id}`} field={field} isNew={id === addedId}>
-          <RowFields form={form} name={`${name}.${id}`} />
-        </RowEditor>
-      ))}
+      <TopFirst first={8}>
+        {ids.map((id) => (
+          <RowEditor key={id} form={form} name={`${name}.${id}`} field={field} isNew={id === addedId}>
+            <RowFields form={form} name={`${name}.${id}`} />
+          </RowEditor>
+        ))}
+      </TopFirst>
       {form.readOnly ? (
         !ids.length && (
           <Words color={colors.muted} style={styles.none}>

@@ -31,3 +31,11 @@ test("a long history scrolls back to the case's first day", async ({ firm, openA
     await expect(shown(page, "Case added")).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50] });
 });
+
+test("a save that moved the status says so, and the move cannot be put back", async ({ firm, openApp }) => {
+  const { id } = await firm.staff.post("/cases", aCase());
+  await firm.staff.post(`/cases/${id}/intake`);
+  const page = await openApp(firm.attorney, `/cases/${id}/history`);
+  await expect(shown(page, "This moved the case from Draft to Intake.")).toBeVisible();
+  await expect(button(page, /^Put back/)).toBeHidden();
+});

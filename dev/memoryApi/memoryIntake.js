@@ -55,9 +55,9 @@ const caseDataOf = ({ records }, { caseId }) => ({
   debts: records.list("debt", caseId),
 });
 
-function carryOut(request, { intake, patches, debtWrites }, deed) {
+function carryOut(request, { intake, patches, debtWrites }) {
   const { records } = request;
-  const { caseId, conflicts } = keep(request, intake, deed);
+  const { caseId, conflicts } = keep(request, intake);
   const caseData = caseDataOf(request, intake);
   for (const [section, payload] of Object.entries(patches))
     writeSection(records, importAction(section), sectionIn(caseData, section), { payload });
@@ -77,8 +77,11 @@ function importAnswers(request, intake) {
     staffSaves: state.history.filter(({ kind, action }) => kind === "section" && action === "update"),
     newId,
   });
-  if (intake.awaitsImport) records.advanceCase(intake.caseId, { happening: "dataEntered" });
-  return carryOut(request, plan, intake.awaitsImport && "importIntake");
+  if (intake.awaitsImport) {
+    keep(request, intake, "importIntake");
+    records.advanceCase(intake.caseId, { happening: "dataEntered" });
+  }
+  return carryOut(request, plan);
 }
 
 function saveAnswers(request, intake) {

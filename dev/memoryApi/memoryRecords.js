@@ -1,5 +1,7 @@
 import { automaticStatus } from "../../rules/cases/caseStatus.js";
-import { listChanges, sameValue } from "../../rules/patches.js";
+import { keptChanges } from "../../rules/history/keptChanges.js";
+import { statusMoveBetween } from "../../rules/history/statusMoves.js";
+import { sameValue } from "../../rules/patches.js";
 import { invalid, notFound } from "../../rules/problems.js";
 import { recordKinds } from "../../rules/records/recordKinds.js";
 import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
@@ -56,7 +58,7 @@ export function createMemoryRecords(request) {
       recordId: record.id,
       action,
       title: kind.titleOf(record),
-      changes: listChanges(before ? kind.valuesOf(before) : {}, after ? kind.valuesOf(after) : {}),
+      changes: keptChanges(kind, before, after),
       authorName: actor.displayName,
       createdAt: stamp.updatedAt,
     });
@@ -100,9 +102,12 @@ export function createMemoryRecords(request) {
       write(kindName, "delete", current, null);
     },
 
+    /** Call it after the save that it follows from is in the history. */
     advanceCase(caseId, { happening, ...progress }) {
       const advanced = { ...find("case", caseId), ...progress };
       advanced.status = automaticStatus(advanced, happening);
+      const statusMove = statusMoveBetween(find("case", caseId), advanced);
+      if (statusMove) state.history.find((entry) => entry.caseId === caseId).statusMove = statusMove;
       if (!sameValue(find("case", caseId), advanced))
         table("case").set(caseId, { ...advanced, updatedAt: nextInstant() });
     },

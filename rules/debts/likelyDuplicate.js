@@ -38,15 +38,36 @@ function likeness(a, b) {
   return a.accountLast4 === b.accountLast4 && (closeness >= 0.9 || haveAlikeNames(a, b)) ? 2 + closeness : 0;
 }
 
+/** Debts that are at all alike share one of these. */
+function keysOf(debt) {
+  const { words, joined } = nameOf(debt);
+  const start = `${joined.slice(0, SHORTEST_ABBREVIATION)}*`;
+  return [...words, start, ...(debt.accountLast4 ? [`#${debt.accountLast4}`] : [])];
+}
+
+const indexesByList = new WeakMap();
+
+/** The places in a list by key, so that an import need not compare each of its debts with each of the case's. */
+function indexOf(debts) {
+  if (!indexesByList.has(debts)) {
+    const index = new Map();
+    debts.forEach((debt, place) => {
+      for (const key of keysOf(debt)) (index.get(key) ?? index.set(key, []).get(key)).push(place);
+    });
+    indexesByList.set(debts, index);
+  }
+  return indexesByList.get(debts);
+}
+
 /**
  * The one of `debts` that `candidate` most likely repeats, if any. Each is `{ creditorName, amountCents, accountLast4 }`.
  * It is a guess for a person to review.
  */
 export function likelyDuplicateOf(candidate, debts) {
   let best = { score: 0 };
-  for (const debt of debts) {
-    const score = likeness(candidate, debt);
-    if (score > best.score) best = { debt, score };
+  for (const place of keysOf(candidate).flatMap((key) => indexOf(debts).get(key) ?? [])) {
+    const score = likeness(candidate, debts[place]);
+    if (score > best.score || (score === best.score && place < best.place)) best = { place, score };
   }
-  return best.debt;
+  return debts[best.place];
 }

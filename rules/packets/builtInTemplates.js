@@ -79,6 +79,7 @@ export const builtInTemplates = [
 ].map((template) => ({
   kind: "packet",
   builtIn: true,
+  fileRef: `/packet-templates/${template.id}`,
   firmId: null,
   chapter: null,
   debtorKind: "individual",

@@ -26,7 +26,7 @@ export function stepGaps({ name, fields }, workflow) {
 }
 
 /** A step is complete once someone has pressed Next on it and it lacks nothing. */
-export const isStepComplete = (step, workflow) =>
+const isStepComplete = (step, workflow) =>
   workflow.reviewedSteps.includes(step.name) && stepGaps(step, workflow).length === 0;
 
 export const unfinishedSteps = (workflow) => steps.filter((step) => !isStepComplete(step, workflow));

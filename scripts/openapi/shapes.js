@@ -53,3 +53,5 @@ export function together(...objects) {
 const next = noted(orNull(text), "The next page's `cursor`, or null at the end.");
 
 export const listOf = (item, more) => object({ items: arrayOf(item), next, ...more });
+
+export const fileRef = noted(text, "The path at which the API gives this template's content.");

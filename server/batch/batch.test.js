@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { limits } from "../../rules/limits.js";
 import { refused } from "../test/answers.js";
+import { allRows } from "../test/sampleInstallation.js";
 import { aCase, startTestServer } from "../test/testServer.js";
 
 const server = await startTestServer();
@@ -88,4 +89,13 @@ test("a batch takes only edits to records, each with a key, and only so many", a
     await refused(staff.send("POST", "/batch", { writes: [note, { ...note, ...wrong }] }), 422);
   await refused(staff.send("POST", "/batch", { writes: Array(limits.writesInBatch + 1).fill(note) }), 413);
   assert.deepEqual((await staff.get(`/notes?caseId=${caseId}`)).items, []);
+});
+
+test("a batch with a key of its own is answered alike twice, and leaves nothing of a deleted case", async () => {
+  const caseId = await newCaseId();
+  const body = { writes: [write("POST", "/notes", { caseId, text: "Owes the dentist" })] };
+  const send = () => staff.post("/batch", body, { "Idempotency-Key": caseId });
+  assert.deepEqual(await send(), await send());
+  await staff.delete(`/cases/${caseId}`);
+  assert.ok(!JSON.stringify(await allRows(server.services.db)).includes("Owes the dentist"));
 });

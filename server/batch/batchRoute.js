@@ -49,10 +49,10 @@ function asRefusal(error) {
 export const batchRoute = {
   method: "post",
   path: "/batch",
-  async prepare(request) {
+  holdsWrites: true,
+  async handle(request) {
     const answers = [];
     for (const each of writesIn(request.body)) answers.push(await write(request, each).catch(asRefusal));
     return { answers };
   },
-  handle: ({ prepared }) => prepared,
 };

@@ -14,6 +14,7 @@ import { sendAnswer, sendProblem } from "./replies.js";
  * - `readBody(req, res, services)`: by default JSON.
  * - `release(req, services)`: clears up after a known caller's write, whatever came of it, before the answer.
  * - `send(result, req, res)`: for a GET whose answer is not JSON.
+ * - `holdsWrites`: true when it only carries other writes, each with a transaction and a key of its own.
  * What it takes and gives is described in scripts/openapi/calls/.
  *
  * `request` is the services plus `{ req, actor, params, body }`. A known caller's write runs as an
@@ -33,7 +34,7 @@ async function serve(route, services, req, res) {
     // New keys come before a spread, here and in idempotentWrite: after it, Node 20 makes a hidden class on each call.
     return { req, actor, params: req.params, body, ...services };
   };
-  if (isWrite && actor) {
+  if (isWrite && actor && !route.holdsWrites) {
     const written = readRequest().then((request) => idempotentWrite(route, request));
     return sendAnswer(req, res, status, await written.finally(() => route.release?.(req, services)));
   }

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { limits } from "../../rules/limits.js";
 import { fileSummary } from "../../rules/packets/firmFiles.js";
 import { checkTemplate } from "../../rules/packets/packetTemplates.js";
-import { invalid } from "../../rules/problems.js";
+import { invalid, notFound } from "../../rules/problems.js";
 import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
 import { listFirmForms } from "../forms/firmForms.js";
 import { readFirmProfile } from "../forms/firmProfile.js";
@@ -24,6 +24,12 @@ async function list({ db, actor }) {
     blanks: (await listFirmForms(db, actor.firmId)).map(({ formId, edition }) => ({ formId, edition })),
     attorneys: attorneys.map(({ id, name }) => ({ id, name })),
   };
+}
+
+async function read({ db, actor, params }) {
+  const template = (await listTemplates(db, actor)).find(({ id }) => id === params.id);
+  if (!template) throw notFound(KIND.noun);
+  return template;
 }
 
 async function create({ db, actor, body }) {
@@ -60,6 +66,7 @@ async function remove(request) {
 
 export const templateRoutes = [
   { method: "get", path: ALL, handle: list },
+  { method: "get", path: `${ALL}/:id`, handle: read },
   { method: "post", path: ALL, permission, status: 201, handle: create },
   { method: "put", path: `${ALL}/:id`, permission, handle: save },
   { method: "delete", path: `${ALL}/:id`, permission, status: 204, handle: remove },

@@ -5,8 +5,9 @@ import { caseRecordSql } from "../records/caseRecordSql.js";
 import { nextStamp, stampColumns } from "../records/stampSql.js";
 
 const templateColumns = sql`
-  id, firm_id as "firmId", 'packet' as kind, false as "builtIn", name, chapter, debtor_kind as "debtorKind", district,
-  trustee, parts, checks, required_documents as "requiredDocuments", ${stampColumns}`;
+  id, firm_id as "firmId", 'packet' as kind, false as "builtIn", '/packet-templates/' || id as "fileRef", name,
+  chapter, debtor_kind as "debtorKind", district, trustee, parts, checks, required_documents as "requiredDocuments",
+  ${stampColumns}`;
 
 const savedColumns = sql`name, chapter, debtor_kind, district, trustee, parts, checks, required_documents`;
 

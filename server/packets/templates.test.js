@@ -94,3 +94,10 @@ test("a template refuses what would leak or cannot be built, a stale save, and a
   assert.deepEqual([saved.name, saved.chapter, saved.parts], ["Ours", null, [MATRIX]]);
   await refused(admin.send("PUT", `/packet-templates/${id}`, { version: 1, name: "Late" }), 409);
 });
+
+test("each template, built in or not, can be read at its fileRef", async () => {
+  const { admin: owner } = await server.newFirm();
+  await owner.post("/packet-templates", { name: "Local", parts: [{ kind: "matrix" }] });
+  const { items } = await owner.get("/packet-templates");
+  assert.deepEqual(await Promise.all(items.map(({ fileRef }) => owner.get(fileRef))), items);
+});

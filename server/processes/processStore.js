@@ -6,8 +6,8 @@ import { caseRecordSql } from "../records/caseRecordSql.js";
 import { nextStamp, stampColumns } from "../records/stampSql.js";
 
 const columns = sql`
-  id, firm_id as "firmId", 'process' as kind, false as "builtIn", name, chapter, is_default as "isDefault", tasks, documents,
-  ${stampColumns}`;
+  id, firm_id as "firmId", 'process' as kind, false as "builtIn", '/processes/' || id as "fileRef", name, chapter,
+  is_default as "isDefault", tasks, documents, ${stampColumns}`;
 
 const savedColumns = sql`name, chapter, is_default, tasks, documents`;
 

@@ -1,4 +1,4 @@
-export const LATENCY = 30;
+const LATENCY = 30;
 const TIMEOUT = 15_000;
 
 const lost = () => Promise.reject(new Error("Network Error"));

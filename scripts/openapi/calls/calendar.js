@@ -11,6 +11,7 @@ import {
   count,
   date,
   eachOrNull,
+  fileRef,
   flag,
   id,
   instant,
@@ -41,7 +42,7 @@ const Event = together(
 
 const Process = together(
   versioned,
-  object({ firmId: id, kind: among(["process"]), builtIn: flag }),
+  object({ firmId: id, kind: among(["process"]), builtIn: flag, fileRef }),
   stored(processKind.fields),
 );
 

@@ -12,6 +12,7 @@ import {
   arrayOf,
   count,
   eachOrNull,
+  fileRef,
   flag,
   id,
   listOf,
@@ -35,7 +36,10 @@ const noBlank = { 422: { no_blank: "The firm has not added this form's blank." }
 const noSuchForm = { 404: { no_such_form: "A packet has no such form." } };
 
 const Template = together(
-  object({ id: text, firmId: orNull(id), kind: among(["packet"]), builtIn: flag }, { note: text, ...stamp }),
+  object(
+    { id: text, firmId: orNull(id), kind: among(["packet"]), builtIn: flag, fileRef },
+    { note: text, ...stamp },
+  ),
   stored(templateFields),
   object({ parts, ...otherLists }),
 );
@@ -136,6 +140,7 @@ const templateCalls = {
     gives: named("Template"),
     problems: [idTaken],
   },
+  "GET /packet-templates/:id": { summary: "Read a template", gives: named("Template") },
   "PUT /packet-templates/:id": {
     summary: "Save a template",
     body: withVersion(changed(templateFields), object({}, { parts, ...otherLists })),

@@ -56,6 +56,7 @@ export async function tourLibrary({ client }) {
   const template = await client.post("/packet-templates", { name: "Local", parts: [{ kind: "file", id }] });
   await client.put(`/packet-templates/${template.id}`, { version: 1, chapter: 13 });
   await client.get("/packet-templates");
+  await client.get(template.fileRef);
   await client.delete(`/packet-templates/${template.id}?version=2`);
   await client.delete(`/packet-files/${id}?version=2`);
 

@@ -1,15 +1,18 @@
 import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { statusMoveInWords } from "../../../../rules/history/statusMoves";
 import { saveSentences } from "../../../../rules/records/changeWords";
 import { recordKinds } from "../../../../rules/records/recordKinds";
 import { capitalised } from "../../../../rules/text";
 import { recordLooks } from "../../constants/recordLooks";
+import { colors } from "../../constants/theme";
 import { useWorkspace } from "../../hooks/useSession";
 import { useRecord } from "../../hooks/useSynced";
 import { clockTime, dotted } from "../../utils/when";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 import Panel from "../common/Panel";
+import Words from "../common/Words";
 import PastChange from "./PastChange";
 
 const SHOWN_UNASKED = 4;
@@ -48,10 +51,16 @@ export default memo(function PastSave({ entry }) {
         changes.map(({ change, words }) => (
           <PastChange key={change.path.join(".")} kind={kind} record={record} change={change} words={words} />
         ))}
+      {entry.statusMove && (
+        <Words size="small" color={colors.muted} style={styles.statusMove}>
+          {statusMoveInWords(entry.statusMove)}
+        </Words>
+      )}
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
   save: { paddingVertical: 2, gap: 0 },
+  statusMove: { paddingVertical: 10, borderTopWidth: 1, borderColor: colors.line },
 });

@@ -2,6 +2,7 @@
 import fs from "node:fs";
 import { parseArgs, parseEnv } from "node:util";
 import { createLog } from "./log.js";
+import { outageBehind } from "./outages.js";
 import { readSettings, StartError } from "./settings.js";
 
 const HELP = `Usage:
@@ -26,6 +27,8 @@ const readEnvFile = () =>
   fs.existsSync(".env") && parseEnv(new TextDecoder().decode(fs.readFileSync(".env")));
 
 async function serve(settings) {
+  // A log that cannot be written, such as on a full disk, is no reason to stop serving.
+  process.stdout.on("error", () => {});
   const { startServer } = await import("./startServer.js");
   const server = await startServer(settings);
   // Under npm one Ctrl-C arrives twice, so the listeners stay.
@@ -81,8 +84,10 @@ else {
     process.umask(0o077);
     await command(readSettings({ ...readEnvFile(), ...process.env }), file);
   } catch (error) {
-    if (!(error instanceof StartError)) throw error;
-    console.error(error.message);
+    if (error instanceof StartError) console.error(error.message);
+    else if (outageBehind(error))
+      console.error(`Quittance cannot use its disk or database: ${error.message}`);
+    else throw error;
     process.exit(1);
   }
 }

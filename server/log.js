@@ -10,4 +10,5 @@ const withoutMessage = (error) => ({
     .map((line) => line.trim()),
 });
 
-export const createLog = (level) => pino({ level, base: null, serializers: { error: withoutMessage } });
+export const createLog = (level) =>
+  pino({ level, base: null, serializers: { error: withoutMessage } }, process.stdout);

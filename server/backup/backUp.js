@@ -1,9 +1,11 @@
 import fs from "node:fs";
 import path from "node:path";
 import sql from "sql-template-tag";
+import { countOf } from "../../rules/text.js";
 import { openDatabase } from "../db/database.js";
 import { flushToDisk } from "../db/flushToDisk.js";
 import { appliedMigrations } from "../db/migrate.js";
+import { BACKUP_TURN, listOwnedFiles } from "../files/fileSql.js";
 import { listUnfinishedJobs } from "../jobs/jobQueue.js";
 import { findKeyFingerprint } from "../secrets.js";
 import { StartError } from "../settings.js";
@@ -23,7 +25,7 @@ async function* databaseEntries(tx, manifest) {
   }
 }
 
-// Beside a running server, a file can be deleted between being listed and being read.
+// Beside a running server, a file that no row owns can go between being listed and being read.
 function unlessDeleted(error) {
   if (error.code !== "ENOENT") throw error;
 }
@@ -44,10 +46,24 @@ async function* fileEntries(place, name) {
   }
 }
 
-async function* entries(tx, manifest, { filesDir }) {
-  // A file is on the disk before its row commits, so files that are read after the rows include every row's.
-  yield* databaseEntries(tx, manifest);
-  yield* fileEntries(filesDir, "files");
+/** Returns the files that rows own and the disk lacks. */
+async function writeBackup(tx, { filesDir }, file) {
+  await tx.rows(sql`set transaction isolation level repeatable read, read only`);
+  const migrations = await appliedMigrations(tx);
+  const keyFingerprint = migrations.length && (await findKeyFingerprint(tx));
+  if (!keyFingerprint) throw new StartError(NOTHING_HERE);
+
+  const missing = new Set((await listOwnedFiles(tx)).map((storagePath) => `files/${storagePath}`));
+  async function* entries() {
+    yield* databaseEntries(tx, { migrations, keyFingerprint });
+    // A file is on the disk before its row commits, and stays there during this turn even if its row is deleted.
+    for await (const entry of fileEntries(filesDir, "files")) {
+      missing.delete(entry.name);
+      yield entry;
+    }
+  }
+  await writeArchive(file, entries());
+  return [...missing];
 }
 
 /** Writes the database, as it is at one moment, and the documents to a new file. The key stays out of it. */
@@ -59,14 +75,11 @@ export async function backUp(settings, file, log) {
 
   const unfinished = `${file}.unfinished`;
   const db = await openDatabase(settings, log);
+  let missing;
   try {
-    await db.transaction(async (tx) => {
-      await tx.rows(sql`set transaction isolation level repeatable read, read only`);
-      const migrations = await appliedMigrations(tx);
-      const keyFingerprint = migrations.length && (await findKeyFingerprint(tx));
-      if (!keyFingerprint) throw new StartError(NOTHING_HERE);
-      await writeArchive(unfinished, entries(tx, { migrations, keyFingerprint }, settings));
-    });
+    missing = await db.inTurn(BACKUP_TURN, () =>
+      db.transaction((tx) => writeBackup(tx, settings, unfinished)),
+    );
     fs.renameSync(unfinished, file);
     flushToDisk(path.dirname(file));
   } catch (error) {
@@ -74,5 +87,10 @@ export async function backUp(settings, file, log) {
     throw error instanceof StartError ? error : new StartError(`No backup was made: ${error.message}`);
   } finally {
     await db.close();
+  }
+  if (missing.length) {
+    throw new StartError(
+      `${file} was written, but it lacks ${countOf(missing.length, "document")} that FILES_DIR ${settings.filesDir} should hold, such as ${missing[0]}.`,
+    );
   }
 }

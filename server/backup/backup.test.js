@@ -7,9 +7,6 @@ import { after, test } from "node:test";
 import sql from "sql-template-tag";
 import { startMailCatcher } from "../../dev/mailCatcher.js";
 import { startPartners } from "../../dev/partners/startPartners.js";
-import { openDatabase } from "../db/database.js";
-import { createLog } from "../log.js";
-import { readSettings } from "../settings.js";
 import { stopsWith } from "../test/answers.js";
 import { founder, newInstallation, signUp } from "../test/installation.js";
 import { allFiles, allRows, seedRecorded } from "../test/sampleInstallation.js";
@@ -20,13 +17,8 @@ const key = { SECRET_KEY: randomBytes(32).toString("hex") };
 const FILES = { "tax returns/Peña 2026.pdf": randomBytes(300_000), empty: Buffer.alloc(0) };
 const inside = ({ environment }, ...names) => path.join(environment.DATA_DIR, ...names);
 
-async function withDatabase({ environment }, work) {
-  const db = await openDatabase(readSettings(environment), createLog("silent"));
-  return work(db).finally(db.close);
-}
-
 const contentsOf = async (installation) => ({
-  rows: (await withDatabase(installation, allRows)).map((row) => JSON.stringify(row)).sort(),
+  rows: (await installation.withServices(({ db }) => allRows(db))).map((row) => JSON.stringify(row)).sort(),
   files: allFiles(inside(installation, "files")).sort(),
 });
 
@@ -154,7 +146,8 @@ test("a backup from a release with fewer migrations restores, and the next start
 });
 
 test("any table that a later migration may add is copied exactly", async (t) => {
-  await withDatabase(await newInstallation(t), async (db) => {
+  const { withServices } = await newInstallation(t);
+  await withServices(async ({ db }) => {
     await db.connection.query(`
       create table "order" (
         id bigint generated always as identity primary key, gone text, next_id bigint references "order",

@@ -1,4 +1,5 @@
 import pg from "pg";
+import sql from "sql-template-tag";
 import { StartError } from "../settings.js";
 
 const { builtins } = pg.types;
@@ -63,25 +64,35 @@ async function inTransaction(pool, work) {
     throw error;
   }
   client.release();
-  for (const followUp of followUps) await followUp();
+  for (const followUp of followUps) await followUp(queriesOn(pool));
   return result;
 }
 
-/** Runs `work` while no other server on this database runs its own. */
-async function inTurnAmongServers(pool, work) {
+const lockOf = (turn) => sql`hashtext(${`quittance ${turn}`})`;
+
+/** An SQL condition: no process is in this turn. */
+export const isNobodysTurn = (turn) => sql`(select pg_try_advisory_xact_lock_shared(${lockOf(turn)}))`;
+
+/** Runs `work` while no other process on this database is in the turn of that name. */
+async function inTurnAmongProcesses(pool, turn, work) {
   const client = await pool.connect();
+  const { run } = queriesOn(client);
   try {
-    await client.query("select pg_advisory_lock(hashtext('quittance turn'))");
-    return await work();
+    await run(sql`select pg_advisory_lock(${lockOf(turn)})`);
+    const result = await work();
+    // This fails if the connection, and the turn with it, was lost meanwhile.
+    await run(sql`select pg_advisory_unlock(${lockOf(turn)})`);
+    return result;
   } finally {
-    // Discarding the connection frees its lock.
     client.release(true);
   }
 }
 
+// The probes find a connection whose other end has vanished, which would otherwise wait for hours.
+const OVER_A_NETWORK = { keepAlive: true, keepAliveInitialDelayMillis: 10_000, idleTimeoutMillis: 300_000 };
+
 async function locateDatabase({ databaseUrl, dataDir }) {
-  if (databaseUrl)
-    return { poolOptions: { connectionString: databaseUrl, keepAlive: true, idleTimeoutMillis: 300_000 } };
+  if (databaseUrl) return { poolOptions: { connectionString: databaseUrl, ...OVER_A_NETWORK } };
   const { openEmbeddedDatabase } = await import("./embeddedDatabase.js");
   return openEmbeddedDatabase(dataDir);
 }
@@ -98,7 +109,8 @@ async function checkUsable(pool) {
  * `rows`, `row` and `run` take a statement made with the `sql` tag. `transaction(work)` hands `work` the same
  * three, and inside it use only those: the embedded database has one connection. In a transaction,
  * - `run` saves a round trip: it sends its statement in order without waiting, and a failure fails the whole.
- * - `afterCommit` and `afterRollback` take what is to follow. Neither runs if a commit's answer is lost.
+ * - `afterCommit` and `afterRollback` take what is to follow. Neither runs if a commit's answer is lost. What
+ *   follows a commit is handed the three again, outside the transaction.
  */
 export async function openDatabase(settings, log) {
   const source = await locateDatabase(settings);
@@ -124,8 +136,8 @@ export async function openDatabase(settings, log) {
   return {
     ...queriesOn(pool),
     transaction: (work) => inTransaction(pool, work),
-    // The embedded database has only one server.
-    inTurn: (work) => (settings.databaseUrl ? inTurnAmongServers(pool, work) : work()),
+    // The embedded database has only one process.
+    inTurn: (turn, work) => (settings.databaseUrl ? inTurnAmongProcesses(pool, turn, work) : work()),
     close,
   };
 }

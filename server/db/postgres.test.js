@@ -51,7 +51,7 @@ test(
           const answer = await client.send("POST", "/cases", aCase({ debtorName }), {
             "Idempotency-Key": debtorName,
           });
-          return answer.status === 201 || !(await refused(answer, 500, "server_fault"));
+          return answer.status === 201 || !(await refused(answer, 503, "database_unreachable"));
         });
         acknowledged.push(debtorName);
       }

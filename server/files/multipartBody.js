@@ -32,7 +32,7 @@ const storageIn = (folder) => ({
 
 function refusalFor(error, mostBytes) {
   if (error.code === "LIMIT_FILE_SIZE") return fileTooLarge(mostBytes);
-  const isDiskFault = ["open", "write"].includes(error.syscall);
+  const isDiskFault = ["open", "write", "close"].includes(error.syscall);
   return isDiskFault ? error : unreadable(NOT_A_FORM);
 }
 

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
 import { Problem } from "../../rules/problems.js";
+import { outageBehind } from "../outages.js";
 
 const gzip = promisify(zlib.gzip);
 const WORTH_COMPRESSING = 8192;
@@ -41,7 +42,7 @@ const serverFault = new Problem(
 );
 
 export function sendProblem(req, res, error) {
-  const { retryAfter, ...problem } = error instanceof Problem ? error : serverFault;
+  const { retryAfter, ...problem } = error instanceof Problem ? error : (outageBehind(error) ?? serverFault);
   const headers = { "Content-Type": "application/problem+json; charset=utf-8" };
   if (retryAfter) headers["Retry-After"] = retryAfter;
   if (problem.status === 401) headers["WWW-Authenticate"] = "Bearer";

@@ -1,7 +1,10 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import sql from "sql-template-tag";
+import { outageBehind } from "../outages.js";
 
 const MOST_AT_ONCE = 32;
+const PAUSE_IN_OUTAGE = 1000;
 
 const through = (connection) => ({ executeSql: (text, values) => connection.query(text, values) });
 
@@ -19,11 +22,26 @@ export const listUnfinishedJobs = (db) =>
  * up no other. A job's data is stored encrypted. A queue that `isIdle` keeps jobs and runs none.
  */
 export function createJobQueue({ db, secrets, log, isIdle = false }) {
-  const boss = new PgBoss({ db: through(db.connection), supervise: !isIdle, schedule: !isIdle });
+  const boss = new PgBoss({ db: { executeSql }, supervise: !isIdle, schedule: !isIdle });
   boss.on("error", (error) => log.warn({ error }, "job queue failed"));
   const workerIds = new Map();
+  let hasStarted = false;
   let isStopping = false;
   const wake = (name) => boss.notifyWorker(workerIds.get(name));
+
+  // pg-boss does not wait for the statement that ends a job, so a failure there would end the process, and the job
+  // would be run again. Its statements therefore wait out an outage, and never throw.
+  async function executeSql(text, values) {
+    do {
+      try {
+        return await db.connection.query(text, values);
+      } catch (error) {
+        if (!hasStarted) throw error;
+        if (!outageBehind(error)) return log.warn({ error }, "job queue failed");
+      }
+      await sleep(PAUSE_IN_OUTAGE);
+    } while (!isStopping);
+  }
 
   async function perform(job, { data }, services) {
     try {
@@ -63,7 +81,7 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
   return {
     async start(jobs, services) {
       // pg-boss deadlocks when two servers create the same queue at once.
-      await db.inTurn(async () => {
+      await db.inTurn("queues", async () => {
         await boss.start();
         for (const job of jobs) await boss.createQueue(job.name, job.options);
       });
@@ -71,6 +89,7 @@ export function createJobQueue({ db, secrets, log, isIdle = false }) {
         await serve(job, services);
         if (job.cron) await boss.schedule(job.name, job.cron);
       }
+      hasStarted = true;
     },
 
     /** The job runs if, and only if, the transaction commits. */

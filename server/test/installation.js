@@ -1,5 +1,6 @@
 import { apiClient } from "../../dev/apiClient.js";
-import { scratchStorage } from "./scratchStorage.js";
+import { readSettings } from "../settings.js";
+import { scratchStorage, withServices } from "./scratchStorage.js";
 import { launchQuittance } from "./serverProcess.js";
 
 export const needsPostgres = { skip: !process.env.TEST_DATABASE_URL && "TEST_DATABASE_URL is not set" };
@@ -16,6 +17,8 @@ export async function newInstallation(t, serverUrl) {
   }
   return {
     environment,
+    settings: readSettings(environment),
+    withServices: (work) => withServices(environment, work),
     launch,
     run: (args = [], settings = {}) => launch(settings, { args }).ended,
     async start(settings, options) {

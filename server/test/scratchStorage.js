@@ -3,7 +3,10 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import pg from "pg";
+import { openDatabase } from "../db/database.js";
 import { openEmbeddedDatabase } from "../db/embeddedDatabase.js";
+import { createLog } from "../log.js";
+import { readSettings } from "../settings.js";
 
 const EMPTY_DATA_DIR = path.join(import.meta.dirname, "../../node_modules/.cache/quittance-empty-database");
 
@@ -44,4 +47,11 @@ export async function scratchStorage(serverUrl = process.env.TEST_DATABASE_URL) 
       fs.rmSync(environment.DATA_DIR, { recursive: true });
     },
   };
+}
+
+/** Runs `work({ db, settings, log })` straight on an installation's storage. An embedded one must have no server. */
+export async function withServices(environment, work) {
+  const [settings, log] = [readSettings(environment), createLog("error")];
+  const db = await openDatabase(settings, log);
+  return work({ db, settings, log }).finally(db.close);
 }

@@ -1,8 +1,18 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import fs from "node:fs";
 import path from "node:path";
 
 const CLI = path.join(import.meta.dirname, "../cli.js");
+
+// See scripts/nodeTests.js. Other flags, such as `-e`, would make the child run its parent's program.
+const nodeFlags = process.execArgv.filter((flag) => flag === "--liftoff-only");
+
+/** Where a program is, on PATH or else in one of the given folders. */
+export const findProgram = (name, folders = []) =>
+  [...(process.env.PATH ?? "").split(path.delimiter), ...folders]
+    .map((folder) => path.join(folder, name))
+    .find(fs.existsSync);
 
 const running = new Set();
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
@@ -12,7 +22,7 @@ process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
  * address that it prints.
  */
 export function launch(script, environment, { args = [], cwd = import.meta.dirname } = {}) {
-  const child = spawn(process.execPath, [...process.execArgv, script, ...args], { cwd, env: environment });
+  const child = spawn(process.execPath, [...nodeFlags, script, ...args], { cwd, env: environment });
   running.add(child);
   let output = "";
   for (const stream of [child.stdout, child.stderr])

@@ -45,10 +45,10 @@ async function inTransaction(pool, work) {
   try {
     awaitAtCommit(client.query("begin"));
     result = await work({
-      ...queries,
-      run: (statement) => awaitAtCommit(queries.rows(statement)),
       afterCommit: (followUp) => followUps.push(followUp),
       afterRollback: (undo) => undoings.push(undo),
+      ...queries,
+      run: (statement) => awaitAtCommit(queries.rows(statement)),
     });
     mayHaveCommitted = true;
     // After a failed statement PostgreSQL answers a commit by rolling back, with no error.

@@ -1,6 +1,5 @@
 import fs from "node:fs";
 import path from "node:path";
-import { runner } from "node-pg-migrate";
 import sql from "sql-template-tag";
 import { StartError } from "../settings.js";
 
@@ -18,8 +17,13 @@ export async function appliedMigrations(db) {
 
 /** Runs the migrations that the database lacks, or the first `count` of them. */
 export async function migrate(db, log, count = Infinity) {
-  if ((await appliedMigrations(db)).some((name) => !knownMigrations.includes(name)))
+  const applied = await appliedMigrations(db);
+  if (applied.some((name) => !knownMigrations.includes(name)))
     throw new StartError("The database was last used by a newer release of Quittance. Run that release.");
+  if (applied.length === knownMigrations.length) return;
+
+  // Loaded only when needed: under load the heap grows to four times what stays in it.
+  const { runner } = await import("node-pg-migrate");
   const client = await db.connection.connect();
   try {
     await runner({

@@ -18,7 +18,7 @@ async function sendText(req, res, status, headers, text) {
   const compress = text.length > WORTH_COMPRESSING && req.acceptsEncodings("gzip");
   const body = compress ? await gzip(text, { level: 3 }) : text;
   if (compress) headers["Content-Encoding"] = "gzip";
-  res.writeHead(status, { ...API_HEADERS, ...headers, "Content-Length": Buffer.byteLength(body) }).end(body);
+  res.writeHead(status, { "Content-Length": Buffer.byteLength(body), ...API_HEADERS, ...headers }).end(body);
 }
 
 /** Sends JSON text, or nothing when there is none. */

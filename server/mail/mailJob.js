@@ -1,5 +1,3 @@
-import nodemailer from "nodemailer";
-
 const TIMEOUTS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
 /** Delivers `{ to, subject, text }` by SMTP or, on a localhost server with none, to the terminal. */
@@ -10,6 +8,7 @@ export const mailJob = {
   options: { retryLimit: 14, retryDelay: 2, retryBackoff: true, expireInSeconds: 90 },
   async run({ to, subject, text }, { settings }) {
     if (settings.smtpUrl) {
+      const { default: nodemailer } = await import("nodemailer");
       const transport = nodemailer.createTransport({ url: settings.smtpUrl, ...TIMEOUTS });
       await transport.sendMail({ from: settings.mailFrom, to, subject, text });
     } else {

@@ -1,7 +1,6 @@
 import fs from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
-import { appDir } from "./expo.js";
+import { resolveInApp } from "./expo.js";
 
 // The legacy build also runs in browsers that are a year or two old.
 const PARTS = [
@@ -16,9 +15,7 @@ const PARTS = [
 
 /** Puts PDF.js beside the web app, which loads it when a PDF is first opened. */
 export function copyPdfViewer(dist) {
-  const source = path.dirname(
-    createRequire(path.join(appDir, "package.json")).resolve("pdfjs-dist/package.json"),
-  );
+  const source = path.dirname(resolveInApp("pdfjs-dist/package.json"));
   for (const part of PARTS)
     fs.cpSync(path.join(source, part), path.join(dist, "pdfjs", path.basename(part)), { recursive: true });
 }

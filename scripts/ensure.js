@@ -43,12 +43,14 @@ if (!process.env.QUITTANCE_INSTALLING) {
     const sources = [
       "package-lock.json",
       "scripts/buildWeb.js",
+      "scripts/copyPdfViewer.js",
       "rules",
       "app/src",
       "app/public",
       "app/App.js",
       "app/index.js",
       "app/app.json",
+      "app/metro.config.cjs",
     ];
     await whenStale("app/dist/.stamp", sources, async () => (await import("./buildWeb.js")).buildWeb());
   }

@@ -5,16 +5,23 @@ import path from "node:path";
 
 export const appDir = path.join(import.meta.dirname, "../app");
 
-/** Runs Expo's command line in app/, without its calls to outside hosts. Its output goes to `output`. */
+/** Where a file of one of the app's packages is. */
+export const resolveInApp = createRequire(path.join(appDir, "package.json")).resolve;
+
+export const expoCli = resolveInApp("expo/bin/cli");
+
+export const WITHOUT_OUTSIDE_HOSTS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+/** Runs Expo's command line in app/. Its output goes to `output`. */
 export async function expo(args, environment, output = process.stderr) {
-  const cli = createRequire(path.join(appDir, "package.json")).resolve("expo/bin/cli");
-  const child = spawn(process.execPath, [cli, ...args], {
+  const child = spawn(process.execPath, [expoCli, ...args], {
     cwd: appDir,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...environment },
+    env: { ...process.env, ...WITHOUT_OUTSIDE_HOSTS, ...environment },
     stdio: ["inherit", output, "inherit"],
   });
   const [code] = await once(child, "exit");
-  if (code) throw new Error(`expo ${args[0]} failed.`);
+  // One that was killed, such as for want of memory, has no code.
+  if (code !== 0) throw new Error(`expo ${args[0]} failed.`);
 }
 
 /** A release bundle, which never holds the in-memory api. */

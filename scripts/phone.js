@@ -1,11 +1,8 @@
 // The server, reachable on the local network, and Expo's development server pointed at it.
-import fs from "node:fs";
 import os from "node:os";
-import { readSettings } from "../server/settings.js";
+import { readEnvironment, readSettings } from "../server/settings.js";
 import { startServer } from "../server/startServer.js";
 import { expo } from "./expo.js";
-
-if (fs.existsSync(".env")) process.loadEnvFile();
 
 const network = Object.values(os.networkInterfaces())
   .flat()
@@ -15,7 +12,7 @@ if (!network) {
   process.exit(1);
 }
 
-const server = await startServer(readSettings({ ...process.env, HOST: "0.0.0.0" }));
+const server = await startServer(readSettings({ ...readEnvironment(), HOST: "0.0.0.0" }));
 const address = `http://${network.address}:${server.port}`;
 console.log(`The app on your phone will use ${address}`);
 await expo(["start", "--clear"], { EXPO_PUBLIC_SERVER_URL: address }, "inherit").finally(server.stop);

@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import fs from "node:fs";
-import { parseArgs, parseEnv } from "node:util";
+import { parseArgs } from "node:util";
 import { createLog } from "./log.js";
 import { outageBehind } from "./outages.js";
-import { readSettings, StartError } from "./settings.js";
+import { readEnvironment, readSettings, StartError } from "./settings.js";
 
 const HELP = `Usage:
   quittance               serves the Quittance app and its API on one port
@@ -21,10 +21,6 @@ Settings come from the environment or a .env file:
 docs/running.md lists them all.`;
 
 const besidePackage = (name) => new URL(`../${name}`, import.meta.url);
-
-// TextDecoder drops the byte order mark that some editors write, which would hide the file's first setting.
-const readEnvFile = () =>
-  fs.existsSync(".env") && parseEnv(new TextDecoder().decode(fs.readFileSync(".env")));
 
 async function serve(settings) {
   // A log that cannot be written, such as on a full disk, is no reason to stop serving.
@@ -82,7 +78,7 @@ else if (version) console.log(JSON.parse(fs.readFileSync(besidePackage("package.
 else {
   try {
     process.umask(0o077);
-    await command(readSettings({ ...readEnvFile(), ...process.env }), file);
+    await command(readSettings(readEnvironment()), file);
   } catch (error) {
     if (error instanceof StartError) console.error(error.message);
     else if (outageBehind(error))

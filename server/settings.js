@@ -1,4 +1,6 @@
+import fs from "node:fs";
 import path from "node:path";
+import { parseEnv } from "node:util";
 import { z } from "zod/v3";
 import { limits } from "../rules/limits.js";
 
@@ -52,6 +54,13 @@ const schema = z.object({
     .string()
     .regex(/^(debug|info|warn|error|silent)$/, "must be debug, info, warn, error or silent")
     .default("info"),
+});
+
+/** The environment, laid over the working folder's .env file. */
+export const readEnvironment = () => ({
+  // TextDecoder drops the byte order mark that some editors write, which would hide the file's first setting.
+  ...(fs.existsSync(".env") && parseEnv(new TextDecoder().decode(fs.readFileSync(".env")))),
+  ...process.env,
 });
 
 export function readSettings(environment) {

@@ -4,6 +4,7 @@ import { checkCanOrder, checkConsent, creditSummary, noReportYet } from "../../r
 import { reportFindings } from "../../rules/credit/reportFindings.js";
 import { readWorkflow } from "../../rules/workflow/readWorkflow.js";
 import { sampleLiabilities } from "../partners/sampleReport.js";
+import { checkConnected } from "./memoryIntegrations.js";
 import { newId, nextInstant } from "./memoryRecords.js";
 
 const PATH = "/cases/:id/credit";
@@ -16,7 +17,10 @@ function requestReport({ records, actor, params, body }) {
   const caseRecord = records.find("case", params.id);
   const { id: caseId } = caseRecord;
   checkConsent(String(body.consent) === "true");
-  if (!body.file) checkCanOrder(readWorkflow(caseRecord, records.list("section", caseId), []));
+  if (!body.file) {
+    checkConnected({ records, actor }, "credit");
+    checkCanOrder(readWorkflow(caseRecord, records.list("section", caseId), []));
+  }
   records.table("credit").set(caseId, {
     id: newId(),
     caseId,

@@ -6,6 +6,7 @@ import { memoryDocuments } from "./memoryDocuments.js";
 import { memoryFiling } from "./memoryFiling.js";
 import { memoryImports } from "./memoryImports.js";
 import { memoryIntake } from "./memoryIntake.js";
+import { memoryIntegrations } from "./memoryIntegrations.js";
 import { memoryOfficialForms } from "./memoryOfficialForms.js";
 import { memoryPackets } from "./memoryPackets.js";
 import { memoryProcesses } from "./memoryProcesses.js";
@@ -22,6 +23,7 @@ export const memoryFeatures = [
   memoryOfficialForms,
   memoryProcesses,
   memoryImports,
+  memoryIntegrations,
   memoryPackets,
   memoryCredit,
   memoryFiling,

@@ -8,6 +8,7 @@ import {
 } from "../../rules/filing/filingRules.js";
 import { todayAtCourt } from "../../rules/packets/requirements.js";
 import { sampleRulings } from "../partners/sampleRulings.js";
+import { checkConnected } from "./memoryIntegrations.js";
 import { latestMemoryPacket } from "./memoryPackets.js";
 import { newId, nextInstant } from "./memoryRecords.js";
 
@@ -36,6 +37,7 @@ function file(request) {
   const { records, state, params, body } = request;
   const caseRecord = records.find("case", params.id);
   const packetDocId = checkFiling(body, caseRecord, latestMemoryPacket(request, caseRecord));
+  checkConnected(request, "court");
   const ruling = sampleRulings[state.courtRuling ?? "accept"](records.table("filings").size + 1);
   const petitionDate = ruling.filedAt && todayAtCourt(caseRecord, ruling.filedAt);
   return settle(request, caseRecord, { ...ruling, packetDocId, petitionDate, settledBy: "court" });

@@ -1,14 +1,11 @@
-import { validValues } from "../../rules/fields/checkFields.js";
 import { exportHeading, exportLine } from "../../rules/imports/caseColumns.js";
-import { caseDefaultFields } from "../../rules/imports/caseDefaults.js";
 import { identityKeys } from "../../rules/imports/incomingCase.js";
 import { importSettings, importTally, readCaseFile } from "../../rules/imports/readCaseFile.js";
-import { caseSources } from "../../rules/integrations/caseSources.js";
 import { isEmpty } from "../../rules/patches.js";
 import { blankSection, sectionId } from "../../rules/workflow/sectionKind.js";
-import { newId, nextInstant } from "./memoryRecords.js";
+import { newId } from "./memoryRecords.js";
 
-function addCase({ records, actor: { firmId } }, { values, contact }) {
+export function addCase({ records, actor: { firmId } }, { values, contact }) {
   const added = records.write("case", "create", null, { ...values, id: newId(), firmId, workflowStep: 0 });
   const id = sectionId(added.id, "debtor");
   if (!isEmpty(contact))
@@ -32,44 +29,9 @@ function exportCases({ records }) {
   return [...new TextEncoder().encode(exportHeading + lines.join(""))];
 }
 
-const connectionTo = (records, provider) =>
-  records.table("integration").get(provider) ?? { provider, available: true, connected: false };
-
-/** No tool stands behind these: any login connects, and a sync finds nothing new. */
-function connectionRoutes(provider) {
-  function handle({ records, body }) {
-    const before = connectionTo(records, provider);
-    const defaults = validValues(caseDefaultFields, { ...before, ...body });
-    const after = {
-      ...before,
-      ...defaults,
-      connected: body.connected ?? before.connected,
-      lastSyncAt: nextInstant(),
-    };
-    records.table("integration").set(provider, after);
-    return after;
-  }
-  const path = `/integrations/${provider}`;
-  return [
-    { method: "put", path, permission: "manageIntegrations", handle },
-    { method: "post", path: `${path}/sync`, status: 202, permission: "manageIntegrations", handle },
-  ];
-}
-
-const providers = Object.keys(caseSources);
-
 export const memoryImports = {
   routes: [
     { method: "post", path: "/imports/cases", permission: "transferCases", handle: importCases },
     { method: "get", path: "/exports/cases", permission: "transferCases", handle: exportCases },
-    {
-      method: "get",
-      path: "/integrations",
-      handle: ({ records }) => ({
-        items: providers.map((provider) => connectionTo(records, provider)),
-        next: null,
-      }),
-    },
-    ...providers.flatMap(connectionRoutes),
   ],
 };

@@ -1,5 +1,7 @@
 import { nameToSaveAs, PDF } from "../../rules/files/fileTypes.js";
-import { completedForm } from "../../rules/packets/completedForms.js";
+import { formById } from "../../rules/forms/officialForms.js";
+import { completedForm, publicForm } from "../../rules/packets/completedForms.js";
+import { trusteeItems } from "../../rules/packets/packetDocuments.js";
 import { planPacket } from "../../rules/packets/packetParts.js";
 import {
   describePacket,
@@ -8,16 +10,11 @@ import {
   signingAttorney,
 } from "../../rules/packets/packetStanding.js";
 import { chosenTemplate } from "../../rules/packets/packetTemplates.js";
+import { listingPdf } from "./listingPdf.js";
 import { addDocument } from "./memoryDocuments.js";
 import { memoryLibrary, memoryTemplateRoutes } from "./memoryTemplates.js";
 
 const PACKET = "/cases/:id/packet";
-
-/** Only the real server draws pages. Here every PDF that it would make is this one empty page. */
-const EMPTY_PAGE = [
-  ..."%PDF-1.4\n1 0 obj<</Type/Catalog/Pages 2 0 R>>endobj\n2 0 obj<</Type/Pages/Kids[3 0 R]/Count 1>>endobj\n",
-  ..."3 0 obj<</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n",
-].map((letter) => letter.charCodeAt(0));
 
 function factsOf({ records }, caseRecord) {
   const [sections, debts, documents] = ["section", "debt", "document"].map((kind) =>
@@ -31,6 +28,8 @@ const packetOf = ({ records }, { id }) => records.table("packets").get(id) ?? nu
 /** Like the server's latestPacket: `{ document, isCurrent, hasPetition, unmet }`. */
 export const latestMemoryPacket = (request, caseRecord) =>
   packetStanding(packetOf(request, caseRecord), factsOf(request, caseRecord));
+
+const casePdf = ({ debtorName }, title, lines) => listingPdf(title, [`In re ${debtorName}`, "", ...lines]);
 
 function makePacket(request) {
   const { records, params, body, actor } = request;
@@ -46,9 +45,11 @@ function makePacket(request) {
     lastId: last?.attorneyId,
     userId: actor.id,
   });
-  const { name, ...packet } = describePacket(template, facts, planPacket(template, facts, library), attorney);
+  const plan = planPacket(template, facts, library);
+  const { name, ...packet } = describePacket(template, facts, plan, attorney);
   records.table("document").delete(last?.documentId);
-  const file = { name: nameToSaveAs(name, PDF), bytes: EMPTY_PAGE };
+  const contents = plan.map(({ title, source }) => `${title}: ${source}`);
+  const file = { name: nameToSaveAs(name, PDF), bytes: casePdf(caseRecord, name, contents) };
   const document = addDocument({ ...request, body: { name, type: "packet", file } });
   records.table("packets").set(caseRecord.id, { ...packet, documentId: document.id, toComplete: [] });
   return { ...document, templateId: template.id, isDraft: packet.isDraft, hasPetition: packet.hasPetition };
@@ -64,18 +65,29 @@ function keepCompletedForm(request) {
   return document;
 }
 
-const madeOnRequest = [
-  `${PACKET}/ssn-statement`,
-  `${PACKET}/trustee`,
-  `${PACKET}/forms/:formId`,
-  "/packet-files/:id/preview",
-];
+function trusteePacket(request, caseRecord) {
+  const template = chosenTemplate(memoryLibrary(request).items, caseRecord, request.query.templateId);
+  const names = trusteeItems(template, factsOf(request, caseRecord).items).map(({ row }) => row.name);
+  return casePdf(caseRecord, "Trustee packet", names);
+}
+
+const formPdf = (caseRecord, { label, title }) => casePdf(caseRecord, label, [title]);
+
+const madeOnRequest = (ending, make) => ({
+  method: "get",
+  path: `${PACKET}/${ending}`,
+  handle: (request) => make(request, request.records.find("case", request.params.id)),
+});
 
 export const memoryPackets = {
   routes: [
     { method: "post", path: PACKET, status: 201, handle: makePacket },
     { method: "post", path: `${PACKET}/forms/:formId`, status: 201, handle: keepCompletedForm },
-    ...madeOnRequest.map((path) => ({ method: "get", path, handle: () => EMPTY_PAGE })),
+    madeOnRequest("trustee", trusteePacket),
+    madeOnRequest("ssn-statement", (_request, caseRecord) => formPdf(caseRecord, formById("b121"))),
+    madeOnRequest("forms/:formId", ({ params }, caseRecord) =>
+      formPdf(caseRecord, publicForm(params.formId)),
+    ),
     ...memoryTemplateRoutes,
   ],
   dashboard: (request, caseRecord) => ({ packet: packetOf(request, caseRecord) }),

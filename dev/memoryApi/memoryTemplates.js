@@ -65,8 +65,13 @@ const removing = (noun) => (request) => {
 };
 
 /** A firm's PDF is not opened here, so it counts as flat. */
-const addFile = (request) =>
-  keep(request, FILES, { name: nameOfNewFile(request.body), pageCount: 1, fields: [] });
+function addFile(request) {
+  const file = keep(request, FILES, { name: nameOfNewFile(request.body), pageCount: 1, fields: [] });
+  request.records.table("files").set(file.id, request.body.file.bytes);
+  return file;
+}
+
+const preview = (request) => request.records.table("files").get(requested(request, FILES).id);
 
 export const memoryTemplateRoutes = [
   { method: "get", path: "/packet-templates", handle: memoryLibrary },
@@ -79,6 +84,7 @@ export const memoryTemplateRoutes = [
   { method: "delete", path: "/packet-templates/:id", status: 204, handle: removing(TEMPLATES) },
   { method: "post", path: "/packet-files", status: 201, handle: addFile },
   { method: "get", path: "/packet-files/:id", handle: (request) => requested(request, FILES) },
+  { method: "get", path: "/packet-files/:id/preview", handle: preview },
   { method: "put", path: "/packet-files/:id", handle: saveFile },
   { method: "delete", path: "/packet-files/:id", status: 204, handle: removing(FILES) },
 ].map((route) => (route.handle === memoryLibrary ? route : { ...route, permission: "manageTemplates" }));

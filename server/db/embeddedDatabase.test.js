@@ -4,23 +4,26 @@ import { constants } from "node:os";
 import path from "node:path";
 import { after, test } from "node:test";
 import sql from "sql-template-tag";
+import { tidyJob } from "../jobs/tidyJob.js";
 import { createLog } from "../log.js";
 import { outageBehind } from "../outages.js";
 import { readSettings } from "../settings.js";
 import { eventually } from "../test/answers.js";
 import { scratchStorage } from "../test/scratchStorage.js";
 import { openDatabase } from "./database.js";
+import { migrate } from "./migrate.js";
 
 const { environment, remove } = await scratchStorage(null);
-const db = await openDatabase(readSettings(environment), createLog("silent"));
+const [settings, log] = [readSettings(environment), createLog("silent")];
+const db = await openDatabase(settings, log);
 after(() => db.close().then(remove));
 await db.run(sql`create table marks (mark text primary key)`);
 
+const logFolder = path.join(settings.dataDir, "database/pg_wal");
 const insert = (mark) =>
   db.transaction((tx) => tx.run(sql`insert into marks values (${mark}) on conflict do nothing`));
 
 test("its log is flushed before each commit is answered", async (t) => {
-  const logFolder = path.join(environment.DATA_DIR, "database/pg_wal");
   const { fsyncSync } = fs;
   const flushed = new Set();
   t.mock.method(fs, "fsyncSync", (descriptor) => {
@@ -34,6 +37,14 @@ test("its log is flushed before each commit is answered", async (t) => {
       fs.readdirSync(logFolder).some((name) => flushed.has(fs.statSync(path.join(logFolder, name)).ino)),
     );
   }
+});
+
+test("the hourly tidying lets go of its old log", async () => {
+  await migrate(db, log);
+  const { name } = await db.row(sql`select pg_walfile_name(pg_switch_wal()) as name`);
+  assert.ok(fs.existsSync(path.join(logFolder, name)));
+  await tidyJob.run(undefined, { db, settings });
+  assert.ok(!fs.existsSync(path.join(logFolder, name)));
 });
 
 for (const [call, code, cause] of [

@@ -12,7 +12,9 @@ export const tidyJob = {
     await db.rows(sql`
       delete from sessions
       where not membership_ended and last_used_at < now() - make_interval(days => ${limits.sessionIdleDays})`);
-    // The embedded database has no autovacuum.
-    if (!settings.databaseUrl) await db.rows(sql`vacuum analyze`);
+    if (settings.databaseUrl) return;
+    // The embedded database does neither by itself. Without the second, its log grows until the disk is full.
+    await db.rows(sql`vacuum analyze`);
+    await db.rows(sql`checkpoint`);
   },
 };

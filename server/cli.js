@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { createLog } from "./log.js";
 import { outageBehind } from "./outages.js";
 import { readEnvironment, readSettings, StartError } from "./settings.js";
+import { stopSignal } from "./stopSignal.js";
 
 const HELP = `Usage:
   quittance               serves the Quittance app and its API on one port
@@ -27,8 +28,7 @@ async function serve(settings) {
   process.stdout.on("error", () => {});
   const { startServer } = await import("./startServer.js");
   const server = await startServer(settings);
-  // Under npm one Ctrl-C arrives twice, so the listeners stay.
-  const signalled = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  const signalled = stopSignal();
 
   console.log(`Quittance is running at ${settings.publicUrl}`);
   if (!settings.smtpUrl) console.log("No SMTP_URL is set, so e-mails and their codes appear here.");

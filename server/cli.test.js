@@ -38,6 +38,22 @@ test("a data folder is private, and a second process on it or on its port is ref
   await stopsWith(installation.run([], { DATABASE_URL }), /^DATABASE_URL cannot be reached/);
 });
 
+test("a folder that cannot be used stops the start with its setting's name", async (t) => {
+  const installation = await newInstallation(t);
+  for (const setting of ["DATA_DIR", "FILES_DIR"])
+    await stopsWith(
+      installation.run([], { [setting]: `${import.meta.filename}/inside` }),
+      new RegExp(`^${setting} `),
+    );
+});
+
+test("it goes on serving when its log cannot be written", async (t) => {
+  const server = await (await newInstallation(t)).start({ LOG_LEVEL: "debug" });
+  server.stopReading();
+  for (let count = 0; count < 3; count++) await server.as().get("/health");
+  assert.equal((await server.stop()).code, 0);
+});
+
 test("a wrong or missing key stops the start, and the right one works from the settings too", async (t) => {
   const installation = await newInstallation(t);
   await (await installation.start()).stop();

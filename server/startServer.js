@@ -1,6 +1,6 @@
 import { createSessionFinder } from "./accounts/sessions.js";
 import { createThrottles } from "./accounts/throttles.js";
-import { prepareDataDir } from "./dataDir.js";
+import { prepareFolders } from "./dataDir.js";
 import { openDatabase } from "./db/database.js";
 import { migrate } from "./db/migrate.js";
 import { features } from "./features.js";
@@ -20,7 +20,7 @@ export async function startServer(settings) {
     while (closers.length) await closers.pop()();
   }
 
-  prepareDataDir(settings.dataDir);
+  prepareFolders(settings);
   try {
     const db = await openDatabase(settings, log);
     closers.push(db.close);

@@ -8,18 +8,16 @@ import { portalView, rowToFill, sentFile } from "../../rules/intake/portalView.j
 import { answersInReply } from "../../rules/intake/questionnaire.js";
 import { notFound } from "../../rules/problems.js";
 import { addDocument } from "./memoryDocuments.js";
-import { newId, nextInstant } from "./memoryRecords.js";
+import { newId } from "./memoryRecords.js";
 import { writeSection } from "./memoryWorkflow.js";
 
 const intakesByCase = ({ records }) => records.table("intakes");
 const holdersByToken = (state) => (state.linkHolders ??= new Map());
 
 function keep(request, intake, action) {
-  const { state, actor } = request;
   const { caseId } = intake;
   intakesByCase(request).set(caseId, intake);
-  const deed = { caseId, kind: "case", recordId: caseId, action, changes: [], authorName: actor.displayName };
-  if (action) state.history.unshift({ ...deed, id: state.history.length + 1, createdAt: nextInstant() });
+  if (action) request.records.addToHistory({ caseId, kind: "case", recordId: caseId, action });
   return intake;
 }
 

@@ -37,6 +37,15 @@ export function createMemoryRecords(request) {
     return { actor, caseRecord: table("case").get(caseId) };
   }
 
+  const addToHistory = (deed) =>
+    state.history.unshift({
+      id: state.history.length + 1,
+      changes: [],
+      authorName: actor.displayName,
+      createdAt: nextInstant(),
+      ...deed,
+    });
+
   /** Stores `changes` as a record's next version, or removes the record when there are none. */
   function write(kindName, action, before, changes) {
     const kind = recordKinds[kindName];
@@ -49,15 +58,13 @@ export function createMemoryRecords(request) {
     const record = after ?? before;
     if (after) table(kindName).set(record.id, after);
     else table(kindName).delete(record.id);
-    state.history.unshift({
-      id: state.history.length + 1,
+    addToHistory({
       caseId: kind.caseIdOf(record),
       kind: kindName,
       recordId: record.id,
       action,
       title: kind.titleOf(record),
       changes: listChanges(before ? kind.valuesOf(before) : {}, after ? kind.valuesOf(after) : {}),
-      authorName: actor.displayName,
       createdAt: stamp.updatedAt,
     });
     for (const feature of features) feature.afterWrite?.(request, { kind, before, after });
@@ -68,6 +75,7 @@ export function createMemoryRecords(request) {
     table,
     find,
     write,
+    addToHistory,
     list: (kindName, caseId) =>
       [...table(kindName).values()].filter((record) => !caseId || record.caseId === caseId),
 

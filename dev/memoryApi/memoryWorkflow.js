@@ -6,7 +6,7 @@ import { checkVersion } from "../../rules/records/versions.js";
 import { blankSection, sectionId, sectionKind } from "../../rules/workflow/sectionKind.js";
 import { noSsnSaved, setSsnsApart, showSsnActions, showSsnFields } from "../../rules/workflow/sectionSsns.js";
 import { workflowStepAfter } from "../../rules/workflow/steps.js";
-import { memoryRecordRoutes, nextInstant, pageOf } from "./memoryRecords.js";
+import { memoryRecordRoutes, pageOf } from "./memoryRecords.js";
 
 function readSection({ records, params }) {
   const id = sectionId(records.find("case", params.id).id, params.section);
@@ -27,19 +27,13 @@ export function writeSection(records, action, current, body) {
   return records.write("section", action, current, { ...values, ...shown });
 }
 
-function showSsn({ state, records, actor, params, body }) {
+function showSsn({ records, params, body }) {
   const caseId = records.find("case", params.id).id;
   const recordId = sectionId(caseId, "debtor");
   const { person } = validValues(showSsnFields, body);
   const ssn = records.table("ssns").get(recordId)?.[person];
   if (!ssn) throw noSsnSaved();
-  const deed = { caseId, kind: "section", recordId, action: showSsnActions[person], changes: [] };
-  state.history.unshift({
-    ...deed,
-    id: state.history.length + 1,
-    authorName: actor.displayName,
-    createdAt: nextInstant(),
-  });
+  records.addToHistory({ caseId, kind: "section", recordId, action: showSsnActions[person] });
   return { caseId, ssn };
 }
 

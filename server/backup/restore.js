@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { json } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
-import { prepareDataDir } from "../dataDir.js";
+import { prepareFolders } from "../dataDir.js";
 import { openDatabase } from "../db/database.js";
 import { flushFolderToDisk } from "../db/flushToDisk.js";
 import { appliedMigrations, knownMigrations, migrate } from "../db/migrate.js";
@@ -63,26 +63,23 @@ const fill = (db, manifest, entries, { jobs, filesDir }) =>
   db.transaction(async (tx) => {
     // A server may have been started on the new tables meanwhile.
     if (await lockInstallation(tx)) throw inUse();
-    const tables = await listTables(tx);
-    try {
-      await refillTables(tx, tables, () => restoreEntries(tx, entries, { tables, jobs, filesDir }));
-      for (const sequence of manifest.sequences) await setSequence(tx, sequence);
-    } catch (error) {
+    tx.afterRollback(() => {
       for (const name of fs.readdirSync(filesDir)) fs.rmSync(path.join(filesDir, name), { recursive: true });
-      throw error;
-    }
+    });
+    const tables = await listTables(tx);
+    await refillTables(tx, tables, () => restoreEntries(tx, entries, { tables, jobs, filesDir }));
+    for (const sequence of manifest.sequences) await setSequence(tx, sequence);
   });
 
 /** Brings a backup back into a new installation. The next start migrates it to this release. */
 export async function restore(settings, file, log) {
-  const { dataDir, filesDir } = settings;
+  const { filesDir } = settings;
   const entries = readArchive(file);
   let db;
   try {
     const manifest = await readManifest(entries);
     fittingKey(settings, manifest.keyFingerprint, "backup");
-    prepareDataDir(dataDir);
-    fs.mkdirSync(filesDir, { recursive: true });
+    prepareFolders(settings);
     if (fs.readdirSync(filesDir).length)
       throw new StartError(`FILES_DIR ${filesDir} is not empty, and a restore never replaces data.`);
 

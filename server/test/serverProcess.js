@@ -44,6 +44,7 @@ export function launch(script, environment, { args = [], cwd = import.meta.dirna
     pid: child.pid,
     ended,
     printed,
+    stopReading: () => child.stdout.destroy(),
     serving: async () => `http://127.0.0.1:${(await printed(/running at \S+:(\d+)\n/))[1]}`,
     stop(signal = "SIGTERM") {
       child.kill(signal);

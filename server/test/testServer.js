@@ -43,7 +43,11 @@ export async function startTestServer(environment) {
     ...defaults,
     ...environment,
   });
-  const { port, services, stop } = await startServer(settings);
+  const clearUp = () => Promise.all([mail.stop(), partners.stop(), storage.remove()]);
+  const { port, services, stop } = await startServer(settings).catch(async (error) => {
+    await clearUp();
+    throw error;
+  });
   const origin = `http://127.0.0.1:${port}`;
   if (!environment?.PUBLIC_URL) settings.publicUrl = origin;
   const { db } = services;
@@ -74,9 +78,6 @@ export async function startTestServer(environment) {
     visitor: apiClient(origin),
     newUser,
     newFirm,
-    async stop() {
-      await stop();
-      await Promise.all([mail.stop(), partners.stop(), storage.remove()]);
-    },
+    stop: () => stop().then(clearUp),
   };
 }

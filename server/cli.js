@@ -1,8 +1,10 @@
 #!/usr/bin/env node
 import fs from "node:fs";
-import { parseArgs, parseEnv } from "node:util";
+import { parseArgs } from "node:util";
 import { createLog } from "./log.js";
-import { readSettings, StartError } from "./settings.js";
+import { outageBehind } from "./outages.js";
+import { readEnvironment, readSettings, StartError } from "./settings.js";
+import { stopSignal } from "./stopSignal.js";
 
 const HELP = `Usage:
   quittance               serves the Quittance app and its API on one port
@@ -21,15 +23,12 @@ docs/running.md lists them all.`;
 
 const besidePackage = (name) => new URL(`../${name}`, import.meta.url);
 
-// TextDecoder drops the byte order mark that some editors write, which would hide the file's first setting.
-const readEnvFile = () =>
-  fs.existsSync(".env") && parseEnv(new TextDecoder().decode(fs.readFileSync(".env")));
-
 async function serve(settings) {
+  // A log that cannot be written, such as on a full disk, is no reason to stop serving.
+  process.stdout.on("error", () => {});
   const { startServer } = await import("./startServer.js");
   const server = await startServer(settings);
-  // Under npm one Ctrl-C arrives twice, so the listeners stay.
-  const signalled = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  const signalled = stopSignal();
 
   console.log(`Quittance is running at ${settings.publicUrl}`);
   if (!settings.smtpUrl) console.log("No SMTP_URL is set, so e-mails and their codes appear here.");
@@ -79,10 +78,12 @@ else if (version) console.log(JSON.parse(fs.readFileSync(besidePackage("package.
 else {
   try {
     process.umask(0o077);
-    await command(readSettings({ ...readEnvFile(), ...process.env }), file);
+    await command(readSettings(readEnvironment()), file);
   } catch (error) {
-    if (!(error instanceof StartError)) throw error;
-    console.error(error.message);
+    if (error instanceof StartError) console.error(error.message);
+    else if (outageBehind(error))
+      console.error(`Quittance cannot use its disk or database: ${error.message}`);
+    else throw error;
     process.exit(1);
   }
 }

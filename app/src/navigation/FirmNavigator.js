@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { Suspense } from "react";
+import { Fragment } from "react";
 import { Platform } from "react-native";
 import CaseGate from "../components/cases/CaseGate";
 import BackgroundWork from "../components/sync/BackgroundWork";
@@ -29,9 +29,7 @@ function aroundStack({ state, children }) {
 
 // A route is used again with other parameters, but a form must never pass from one record to another.
 const afresh = ({ route: { name, params }, children }) => (
-  <Suspense key={/^(New|Edit)/.test(name) && JSON.stringify(params)} fallback={null}>
-    {children}
-  </Suspense>
+  <Fragment key={/^(New|Edit)/.test(name) && JSON.stringify(params)}>{children}</Fragment>
 );
 
 const onItsOwn = (screen) => <ScreenFrame>{afresh(screen)}</ScreenFrame>;

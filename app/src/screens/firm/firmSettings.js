@@ -1,4 +1,4 @@
-import { lazy } from "react";
+import { onDemand } from "../../navigation/onDemand";
 
 /** The rows of Firm settings, each with the screen that it opens. Their paths follow /account/firm. */
 export const firmSettings = [
@@ -8,7 +8,7 @@ export const firmSettings = [
     subtitle: "Invite colleagues and set what they may do",
     icon: "people-outline",
     path: "members",
-    component: lazy(() => import("./MembersScreen")),
+    component: onDemand(() => import("./MembersScreen")),
   },
   {
     name: "FirmProfile",
@@ -16,7 +16,7 @@ export const firmSettings = [
     subtitle: "What the petition says about your firm",
     icon: "business-outline",
     path: "profile",
-    component: lazy(() => import("./FirmProfileScreen")),
+    component: onDemand(() => import("./FirmProfileScreen")),
   },
   {
     name: "OfficialForms",
@@ -24,7 +24,7 @@ export const firmSettings = [
     subtitle: "The court's blank PDFs, which Quittance fills in",
     icon: "document-text-outline",
     path: "forms",
-    component: lazy(() => import("./OfficialFormsScreen")),
+    component: onDemand(() => import("./OfficialFormsScreen")),
   },
   {
     name: "Processes",
@@ -32,7 +32,7 @@ export const firmSettings = [
     subtitle: "Your checklists of tasks and required documents",
     icon: "list-outline",
     path: "processes",
-    component: lazy(() => import("./ProcessesScreen")),
+    component: onDemand(() => import("./ProcessesScreen")),
   },
   {
     name: "PacketTemplates",
@@ -40,7 +40,7 @@ export const firmSettings = [
     subtitle: "What goes in a packet, and your own PDFs",
     icon: "documents-outline",
     path: "packet-templates",
-    component: lazy(() => import("./PacketTemplatesScreen")),
+    component: onDemand(() => import("./PacketTemplatesScreen")),
   },
   {
     name: "Connections",
@@ -48,7 +48,7 @@ export const firmSettings = [
     subtitle: "Credit reports, court filing and your other tools",
     icon: "link-outline",
     path: "connections",
-    component: lazy(() => import("./ConnectionsScreen")),
+    component: onDemand(() => import("./ConnectionsScreen")),
   },
   {
     name: "ImportCases",
@@ -56,6 +56,6 @@ export const firmSettings = [
     subtitle: "Bring cases in from a CSV file, or take the list out",
     icon: "swap-vertical-outline",
     path: "import",
-    component: lazy(() => import("./ImportCasesScreen")),
+    component: onDemand(() => import("./ImportCasesScreen")),
   },
 ];

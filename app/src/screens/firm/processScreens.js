@@ -1,6 +1,6 @@
-import { lazy } from "react";
+import { onDemand } from "../../navigation/onDemand";
 
-const component = lazy(() => import("./EditProcessScreen"));
+const component = onDemand(() => import("./EditProcessScreen"));
 
 export const processScreens = [
   { name: "NewProcess", title: "New process", path: "account/firm/processes/new", component },

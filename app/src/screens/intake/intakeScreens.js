@@ -1,16 +1,16 @@
-import { lazy } from "react";
+import { onDemand } from "../../navigation/onDemand";
 
 export const intakeScreens = [
   {
     name: "Intake",
     title: "Intake",
     path: "cases/:caseId/intake",
-    component: lazy(() => import("./IntakeScreen")),
+    component: onDemand(() => import("./IntakeScreen")),
   },
   {
     name: "IntakeAnswers",
     title: "The client's answers",
     path: "cases/:caseId/intake/answers",
-    component: lazy(() => import("./IntakeAnswersScreen")),
+    component: onDemand(() => import("./IntakeAnswersScreen")),
   },
 ];

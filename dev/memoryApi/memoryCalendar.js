@@ -7,7 +7,7 @@ import { eventKind } from "../../rules/calendar/eventKind.js";
 import { byStart, eventListQuery, isInRange, rangeOf } from "../../rules/calendar/eventListQuery.js";
 import { idFilter, listQuery } from "../../rules/records/listQuery.js";
 import { movedTasks } from "../../rules/tasks/dueDates.js";
-import { repeatedProcessTask, taskKind } from "../../rules/tasks/taskKind.js";
+import { taskKind } from "../../rules/tasks/taskKind.js";
 import { memoryRecordRoutes, newId, nextInstant, pageOf } from "./memoryRecords.js";
 
 const storeQuietly = (records, kindName, record) =>
@@ -53,14 +53,10 @@ function listTasks({ records, query }) {
   return pageOf(records.list("task", asked.caseId), asked);
 }
 
-const createTask = ({ records, body }) =>
-  repeatedProcessTask(records.table("task").get(body.id), body) ?? records.create("task", body);
-
 export const memoryCalendar = {
   routes: [
     { method: "get", path: "/events", handle: listEvents },
     { method: "get", path: "/tasks", handle: listTasks },
-    { method: "post", path: "/tasks", status: 201, handle: createTask },
     ...memoryRecordRoutes(eventKind, ({ firmId }) => ({ firmId })),
     ...memoryRecordRoutes(taskKind),
   ],

@@ -4,7 +4,7 @@ import { statusMoveBetween } from "../../rules/history/statusMoves.js";
 import { sameValue } from "../../rules/patches.js";
 import { invalid, notFound } from "../../rules/problems.js";
 import { recordKinds } from "../../rules/records/recordKinds.js";
-import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
+import { answerRepeat, checkNewId, checkVersion } from "../../rules/records/versions.js";
 
 let lastInstant = 0;
 
@@ -85,7 +85,7 @@ export function createMemoryRecords(request) {
       const kind = recordKinds[kindName];
       const id = checkNewId(input.id ?? newId());
       const values = kind.check(null, input, contextFor(input));
-      if (table(kindName).has(id)) throw idTaken(kind);
+      if (table(kindName).has(id)) return answerRepeat(kind, find(kindName, id), { id, ...values });
       return write(kindName, "create", null, {
         id,
         ...serverFields,

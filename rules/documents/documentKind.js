@@ -1,3 +1,5 @@
+import { v5 as namedId } from "uuid";
+import { spellingKey } from "../csv/cells.js";
 import { optionsFrom } from "../fields/valueKinds.js";
 import { defineRecordKind } from "../records/defineRecordKind.js";
 
@@ -11,6 +13,10 @@ export const documentTypeLabels = {
 };
 
 export const documentStatusLabels = { missing: "Missing", received: "Received", reviewed: "Reviewed" };
+
+/** It follows from the case and the name, so two devices that add a process arrive at one record. */
+export const processDocumentId = (caseId, name) =>
+  namedId(`quittance:document/${caseId}/${spellingKey(name)}`, namedId.URL);
 
 function crossCheck({ status, required, fileName }, current) {
   if (current?.parentId && required)
@@ -45,6 +51,7 @@ const described = defineRecordKind({
   },
   crossCheck,
   titleOf: ({ name }) => name,
+  isFromProcess: ({ id, caseId, name }) => Boolean(name) && id === processDocumentId(caseId, name),
 });
 
 const sentences = {

@@ -18,3 +18,12 @@ export function checkNewId(id) {
 
 export const idTaken = (kind) =>
   invalid({ id: `A ${kind.noun} with this id exists already, or was deleted.` }, "id_taken");
+
+/**
+ * The answer to a new record whose id is taken. A second device that adds the same part of a process gets it at its
+ * first version, so that device's later edits cannot pass a colleague's unseen. Anything else is refused.
+ */
+export function answerRepeat(kind, existing, added) {
+  if (!kind.isFromProcess(added) || existing?.caseId !== added.caseId) throw idTaken(kind);
+  return { ...existing, version: 1 };
+}

@@ -1,5 +1,6 @@
 import { v5 as namedId } from "uuid";
 import { spellingKey } from "../csv/cells.js";
+import { processDocumentId } from "../documents/documentKind.js";
 import { anchoredDueAt } from "./dueDates.js";
 
 /*
@@ -28,9 +29,12 @@ export function tasksToAdd(process, caseRecord, existingTasks, today) {
   return [...tasks.values()];
 }
 
-/** The required documents that a process adds to a case: those whose name is not on its checklist yet. */
+/** The required documents that a process adds to a case: those that its checklist lacks, under this or a later name. */
 export function documentsToAdd({ documents = [] }, { id: caseId }, existingDocuments) {
   const wanted = new Map(documents.map((document) => [spellingKey(document.name), document]));
   for (const { name } of existingDocuments) wanted.delete(spellingKey(name));
-  return [...wanted.values()].map(({ name, type }) => ({ caseId, name, type, required: true }));
+  const taken = new Set(existingDocuments.map(({ id }) => id));
+  return [...wanted.values()]
+    .map(({ name, type }) => ({ id: processDocumentId(caseId, name), caseId, name, type, required: true }))
+    .filter(({ id }) => !taken.has(id));
 }

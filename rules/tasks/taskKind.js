@@ -21,6 +21,7 @@ export const taskKind = defineRecordKind({
   collection: "tasks",
   fields,
   titleOf: ({ title }) => title,
+  isFromProcess: ({ templateId }) => Boolean(templateId),
 
   check(current, patch, context) {
     const values = plain.check(current, patch, context);
@@ -37,12 +38,3 @@ export const taskKind = defineRecordKind({
     return change.path[0] === "done" ? { ...words, sentence: change.to ? "Done" : "Reopened" } : words;
   },
 });
-
-/**
- * The answer to a second device that adds the same task of a process, or null when `input` is no such repeat. It is
- * the task at its first version, so that device's later edits cannot pass a colleague's unseen.
- */
-export function repeatedProcessTask(existing, input) {
-  if (!existing?.templateId || !input.templateId || existing.caseId !== input.caseId) return null;
-  return { ...existing, version: 1 };
-}

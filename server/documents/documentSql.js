@@ -61,9 +61,9 @@ export const insertDefaultRows = (db, actor, rows) =>
   db.row(sql`
     with added as (
       insert into documents (firm_id, id, case_id, checklist_key, name, type, required, updated_by_name, created_at)
-      select ${actor.firmId}, gen_random_uuid(), "caseId", "checklistKey", name, type, required, ${actor.displayName},
-        statement_timestamp() - age * interval '1 millisecond'
+      select ${actor.firmId}, coalesce(id, gen_random_uuid()), "caseId", "checklistKey", name, type, required,
+        ${actor.displayName}, statement_timestamp() - age * interval '1 millisecond'
       from json_to_recordset(${JSON.stringify(rows)})
-        as needed ("caseId" uuid, "checklistKey" text, name text, type text, required boolean, age integer)
+        as needed (id uuid, "caseId" uuid, "checklistKey" text, name text, type text, required boolean, age integer)
       on conflict (firm_id, case_id, checklist_key) do nothing returning required)
     select count(*) filter (where required) as required from added`);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { keptChanges } from "../../rules/history/keptChanges.js";
 import { statusMoveBetween } from "../../rules/history/statusMoves.js";
 import { invalid, notFound } from "../../rules/problems.js";
-import { checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
+import { answerRepeat, checkNewId, checkVersion, idTaken } from "../../rules/records/versions.js";
 import { lockCase } from "../cases/caseSql.js";
 import { recordHistories, recordHistory } from "../history/historySql.js";
 
@@ -69,8 +69,9 @@ export async function createRecord(request, store, input) {
   const id = checkNewId(input.id ?? randomUUID());
   const caseRecord =
     kind.fields.caseId && input.caseId ? await lockLinkedCase(request, input.caseId) : undefined;
-  const after = await store.insert(db, actor, newRecord(kind, id, input, { actor, caseRecord }), request);
-  if (!after) throw idTaken(kind);
+  const added = newRecord(kind, id, input, { actor, caseRecord });
+  const after = await store.insert(db, actor, added, request);
+  if (!after) return answerRepeat(kind, await store.find(db, actor, id), added);
   return finishWrite(request, store, "create", { before: null, after, caseRecord });
 }
 

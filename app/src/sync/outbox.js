@@ -1,6 +1,6 @@
 import { cancelOut, ENTRY_FORMAT, isRefused, leavesOut, mergeEntries } from "./entries.js";
 import { createOutboxStore } from "./outboxStore.js";
-import { syncedKinds } from "./syncedKinds.js";
+import { mayAbsorb, syncedKinds } from "./syncedKinds.js";
 
 const RECEIPTS_KEPT = 200;
 
@@ -63,12 +63,7 @@ export function createOutbox({ storage, tabs, newId, onChange }) {
       const corrected = mergeEntries([...waiting, edit]);
       return cancelOut(first, corrected) ? drop(waiting) : enqueue(corrected, waiting);
     }
-    if (
-      last &&
-      !last.sent &&
-      movedVersion(last) === movedVersion(edit) &&
-      syncedKinds[edit.kind].absorbs(last, edit)
-    ) {
+    if (last && !last.sent && movedVersion(last) === movedVersion(edit) && mayAbsorb(last, edit)) {
       const merged = mergeEntries([last, edit]);
       if (!leavesOut(merged, edit)) return cancelOut(last, merged) ? drop([last]) : store.write(merged);
     }

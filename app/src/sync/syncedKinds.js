@@ -43,8 +43,6 @@ const particulars = {
   section: sectionSyncing,
   document: documentSync(awaitsItsCase),
   event: { groupOf: () => AGENDA_GROUP },
-  // Another device may add the same task of a process first, and an edit folded into mine would then be lost.
-  task: { absorbs: (earlier) => !earlier.patch.templateId },
 };
 
 export const syncedKinds = Object.fromEntries(
@@ -53,6 +51,12 @@ export const syncedKinds = Object.fromEntries(
     { ...kind, ...usually(kind), ...particulars[name] },
   ]),
 );
+
+/** Another device may add the same part of a process first, and an edit folded into mine would then be lost. */
+export function mayAbsorb(earlier, later) {
+  const { isFromProcess, absorbs } = syncedKinds[earlier.kind];
+  return !isFromProcess({ ...earlier.patch, id: earlier.recordId }) && absorbs(earlier, later);
+}
 
 export const recordKey = (kind, id) => `${kind}/${id}`;
 

@@ -24,7 +24,7 @@ export default function ProcessChooser({ processes, onClose }) {
     isAdding.current = true;
     onClose();
     for (const { id, ...task } of work.tasks) await workspace.create("task", id, task);
-    for (const document of work.documents) await workspace.create("document", workspace.newId(), document);
+    for (const { id, ...document } of work.documents) await workspace.create("document", id, document);
     showToast(`Added ${workInWords(work)}`);
   }
 

@@ -140,7 +140,7 @@ const templateCalls = {
     gives: named("Template"),
     problems: [idTaken],
   },
-  "GET /packet-templates/:id": { summary: "Read a template", gives: named("Template") },
+  "GET /packet-templates/:id": { summary: "Read a template", params: { id: text }, gives: named("Template") },
   "PUT /packet-templates/:id": {
     summary: "Save a template",
     body: withVersion(changed(templateFields), object({}, { parts, ...otherLists })),

@@ -3,10 +3,8 @@ import { useFieldForm } from "../../hooks/useFieldForm";
 import { useSession } from "../../hooks/useSession";
 import { chooseServer, visitorApi } from "../../services/session";
 import { serverOrigin } from "../../utils/serverAddress";
-import ActionButton from "../common/ActionButton";
-import Dialog from "../common/Dialog";
+import FormDialog from "../common/FormDialog";
 import Field from "../forms/Field";
-import SubmitButton from "../forms/SubmitButton";
 
 const fields = { address: { kind: "text", label: "Server address", max: 300, required: true } };
 
@@ -28,7 +26,9 @@ export default function ServerDialog({ onDismiss }) {
   });
 
   return (
-    <Dialog
+    <FormDialog
+      form={form}
+      submit={{ label: "Connect" }}
       title="Your firm's server"
       subtitle="The address that you open in a browser."
       icon="server-outline"
@@ -42,8 +42,6 @@ export default function ServerDialog({ onDismiss }) {
         autoCapitalize="none"
         isLast
       />
-      <SubmitButton form={form} label="Connect" />
-      <ActionButton label="Cancel" variant="secondary" onPress={onDismiss} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -7,7 +7,6 @@ import {
   signUpFields,
   verifyFields,
 } from "../../rules/accounts/accountFields.js";
-import { checkMembership, joinFields, newFirmFields } from "../../rules/accounts/firmFields.js";
 import { validValues } from "../../rules/fields/checkFields.js";
 import { invalid, Problem } from "../../rules/problems.js";
 import { newId, nextInstant } from "./memoryRecords.js";
@@ -63,34 +62,6 @@ function changePassword({ state, actor, body }) {
   login.password = newPassword;
 }
 
-function createFirm({ state, actor, body }) {
-  const { name, isAttorney } = validValues(newFirmFields, body);
-  const firm = {
-    id: newId(),
-    name,
-    inviteCode: newId().slice(0, 23).toUpperCase(),
-    createdAt: nextInstant(),
-  };
-  state.firms.set(firm.id, firm);
-  Object.assign(actor, { firmId: firm.id, firmName: name, role: "admin", isAttorney });
-  return firm;
-}
-
-function joinFirm({ state, actor, body }) {
-  const { inviteCode } = validValues(joinFields, body);
-  const firm = [...state.firms.values()].find(
-    (candidate) => candidate.inviteCode === inviteCode.toUpperCase(),
-  );
-  if (!firm) throw invalid({ inviteCode: "No firm has that invite code." });
-  Object.assign(actor, { firmId: firm.id, firmName: firm.name, role: "staff", isAttorney: false });
-  return { ...firm, inviteCode: undefined };
-}
-
-function changeRole({ state, params, body }) {
-  const { user } = [...state.users.values()].find((login) => login.user.id === params.userId);
-  return Object.assign(user, checkMembership(user, body));
-}
-
 const signInRoutes = [
   { path: "/auth/sign-up", status: 202, handle: sendingCode(signUpFields) },
   { path: "/auth/code", status: 202, handle: sendingCode(codeRequestFields) },
@@ -117,9 +88,5 @@ export const memoryAccounts = {
       handle: ({ actor, body }) => Object.assign(actor, validValues(profileFields, body)),
     },
     { method: "put", path: "/me/password", status: 204, handle: changePassword },
-    { method: "post", path: "/firms", status: 201, handle: createFirm },
-    { method: "post", path: "/firms/join", handle: joinFirm },
-    { method: "get", path: "/firm", handle: ({ state, actor }) => state.firms.get(actor.firmId) },
-    { method: "put", path: "/members/:userId", permission: "manageMembers", handle: changeRole },
   ],
 };

@@ -4,6 +4,7 @@ import { memoryCases } from "./memoryCases.js";
 import { memoryCredit } from "./memoryCredit.js";
 import { memoryDocuments } from "./memoryDocuments.js";
 import { memoryFiling } from "./memoryFiling.js";
+import { memoryFirms } from "./memoryFirms.js";
 import { memoryImports } from "./memoryImports.js";
 import { memoryIntake } from "./memoryIntake.js";
 import { memoryIntegrations } from "./memoryIntegrations.js";
@@ -15,6 +16,7 @@ import { memoryWorkflow } from "./memoryWorkflow.js";
 /** Each may have `routes`, `dashboard(request, caseRecord)` and `afterWrite(request, { kind, before, after })`. */
 export const memoryFeatures = [
   memoryAccounts,
+  memoryFirms,
   memoryCases,
   memoryWorkflow,
   memoryDocuments,

@@ -1,4 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import moment from "moment";
 import { aCaseWithClient } from "../server/test/intakeSteps.js";
 import { aPdf } from "../server/test/testFiles.js";
 import { newAddress } from "../server/test/testServer.js";
@@ -14,6 +14,7 @@ import {
   textbox,
 } from "./support/actions.js";
 import { DESKTOP, expect, test } from "./support/fixtures.js";
+import { expectAccessible } from "./support/pageFaults.js";
 import { comeBackTo, storedText } from "./support/steps.js";
 import { closeRow, fillIn, group, stepCircle } from "./support/workflowActions.js";
 
@@ -32,9 +33,6 @@ async function pick(page, { name, bytes }) {
   await (await choosing).setFiles({ name, buffer: bytes, mimeType: "application/pdf" });
 }
 
-const expectAccessible = async (page) =>
-  expect((await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations).toEqual([]);
-
 test("check 11: the client answers from a phone, and the import keeps the phone that staff edited", async ({
   server,
   firm: { staff },
@@ -49,6 +47,8 @@ test("check 11: the client answers from a phone, and the import keeps the phone 
   await button(office, "Intake").click();
   await button(office, "Create link").click();
   await expect(shown(office, /works only on this computer/)).toBeVisible();
+  const lastDay = moment((await dashboard()).intake.expiresAt).format("dddd, MMMM D");
+  await expect(shown(office, new RegExp(`^Works until ${lastDay}\\b`))).toBeVisible();
   await button(office, "Copy link").click();
 
   const phone = await openApp(

@@ -9,6 +9,16 @@ export const DESKTOP = { width: 1280, height: 800 };
 // The browser itself logs these, for refusals and for a network that a test has cut.
 const FAILED_REQUEST = /^Failed to load resource|fetching the script|beforeunload/;
 
+// Runs in the page.
+function reportBrokenText() {
+  new MutationObserver((changes) => {
+    for (const { type, target, addedNodes } of changes)
+      for (const { textContent } of type === "childList" ? addedNodes : [target])
+        if (/\bNaN|undefined|Invalid date|\[object /.test(textContent))
+          console.error(`Broken text: ${textContent}`);
+  }).observe(document, { subtree: true, childList: true, characterData: true });
+}
+
 const withoutBrowser = {
   openApp: async ({ server: _server }, _use, testInfo) => testInfo.skip(true, NO_CHROMIUM),
 };
@@ -32,6 +42,7 @@ const withBrowser = {
         if (message.type() === "error" && !FAILED_REQUEST.test(message.text())) crashes.push(message.text());
       });
       context.on("dialog", (dialog) => dialog.accept().catch(() => {}));
+      await context.addInitScript(reportBrokenText);
       const page = await context.newPage();
       await page.goto(path);
       return page;

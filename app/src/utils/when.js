@@ -2,6 +2,8 @@ import { calendarDateOf, daysBetween, formatTime, monthOf, weekdayOf } from "../
 
 // Every row of a list asks these, so they do without moment's parsing.
 
+const NO_BREAK = "\u00a0";
+
 export const clockTime = (instant) => formatTime(new Date(instant).toTimeString().slice(0, 5));
 
 function dayAndYear(date) {
@@ -25,7 +27,7 @@ export const shortWhen = (instant) => (isToday(instant) ? clockTime(instant) : d
 export function whenInSentence(instant) {
   const day = dayInWords(instant);
   const prefix = { Today: "", Yesterday: "yesterday ", Tomorrow: "" }[day] ?? `on ${day} `;
-  return `${prefix}at ${clockTime(instant)}`;
+  return `${prefix}at ${clockTime(instant).replace(" ", NO_BREAK)}`;
 }
 
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
@@ -33,4 +35,7 @@ export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** "Thursday, January 7", with its year when that is not this one. */
-export const longDay = (date) => `${weekdayOf(date)}, ${monthOf(date)} ${dayAndYear(date)}`;
+export function longDay(instantOrDate) {
+  const date = calendarDateOf(instantOrDate);
+  return `${weekdayOf(date)}, ${monthOf(date)} ${dayAndYear(date)}`;
+}

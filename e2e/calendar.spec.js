@@ -1,4 +1,3 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { aCase } from "../server/test/testServer.js";
 import {
   button,
@@ -12,6 +11,7 @@ import {
   textbox,
 } from "./support/actions.js";
 import { DESKTOP, expect, test as base } from "./support/fixtures.js";
+import { expectAccessible } from "./support/pageFaults.js";
 
 const CHICAGO = "America/Chicago";
 const hearing = {
@@ -200,7 +200,7 @@ test("a wide month shows titles, greys a past court date, and says when reminder
   await expect(button(page, /Reminders are off/)).toBeVisible();
   await button(page, /January 12/).click();
   await expect(shown(page, "Court · 9:00 AM (10:00 AM Eastern)")).toBeVisible();
-  expect((await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   await button(page, "Previous month").click();
   await expect(shown(page, "Old motion")).toHaveCSS("color", "rgb(75, 85, 99)");
   expect(await notificationsAt(page, hearing.startAt)).toEqual([]);

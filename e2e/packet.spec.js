@@ -1,10 +1,10 @@
 import fs from "node:fs";
-import { AxeBuilder } from "@axe-core/playwright";
 import { sampleLocalForm } from "../dev/sampleFirm/sampleLocalForm.js";
 import { addBlanks, pageTexts, preparedCase, textOf } from "../server/packets/test/preparedCase.js";
 import { aPdf } from "../server/test/testFiles.js";
 import { button, choose, dialog, goOffline, heading, shown, tab, textbox } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
+import { expectAccessible } from "./support/pageFaults.js";
 import { changeTrustee } from "./support/steps.js";
 
 async function pick(page, label, { name, bytes }) {
@@ -29,7 +29,7 @@ test("F6: a failed requirement leads to its fix, and the packet then prints ever
   await button(page, "Packet").click();
   await button(page, "Generate draft").click();
   await expect(shown(page, "Nguyễn draft packet.pdf")).toBeVisible();
-  expect((await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   await button(page, /Complete the address of Acme Loans/).click();
   await textbox(page, "ZIP code").fill("61602");

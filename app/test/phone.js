@@ -18,6 +18,11 @@ export async function emptyFirm() {
   return { api, ...(await seedMembers(api)) };
 }
 
+export function sampleFirm() {
+  api = createMemoryApi();
+  return api.seedSampleFirm();
+}
+
 /** Draws the whole app as a phone would, signed in as a client if one is given. */
 export async function openApp(client) {
   await chooseServer("https://cases.example.com");

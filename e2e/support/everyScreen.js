@@ -47,9 +47,14 @@ export const everyScreen = [
     { name: "Tasks", path: "/tasks", shows: "To do", dialogs: [["Add from a process"]] },
     { name: "Events", path: "/events", shows: "File before the sale" },
     { name: "Credit", variant: "report", path: "/credit", shows: "Creditors", dialogs: [["New report"]] },
-    { name: "History", path: "/history", shows: /^Avery Reed · / },
+    { name: "History", path: "/history", shows: /^Jordan Bell · / },
     { name: "EditCase", path: "/edit", shows: "Save changes" },
-    { name: "EditNote", path: "/notes/:note", shows: "Delete note", dialogs: [["Delete note"]] },
+    {
+      name: "EditNote",
+      path: "/notes/:note",
+      shows: "Delete meeting note",
+      dialogs: [["Delete meeting note"]],
+    },
     { name: "NewDebt", path: "/debts/new", shows: "Save debt" },
     { name: "EditDebt", path: "/debts/:debt", shows: "Save changes" },
     { name: "NewDocument", path: "/documents/new", shows: "Save document" },
@@ -118,7 +123,12 @@ export const everyScreen = [
       shows: "Meant for",
       dialogs: [[/^More about/], ["Add a part"]],
     },
-    { name: "FirmFile", path: "/account/firm/pdfs/:pdf", shows: /^Choose what fills/, dialogs: [["Edit"]] },
+    {
+      name: "FirmFile",
+      path: "/account/firm/pdfs/:pdf",
+      shows: /^Verification of creditor/,
+      dialogs: [["Edit"]],
+    },
     {
       name: "Connections",
       path: "/account/firm/connections",
@@ -127,7 +137,7 @@ export const everyScreen = [
     },
     { name: "ImportCases", path: "/account/firm/import", shows: "Bring your cases in" },
   ]),
-];
+].map((row) => ({ ...row, title: row.variant ? `${row.name} (${row.variant})` : row.name }));
 
 async function idsIn({ admin, caseIds }) {
   const ortega = await admin.get(`/cases/${caseIds.ortega}/dashboard`);
@@ -155,7 +165,6 @@ export async function screensOf({ sample, visitor, newUser }) {
     ...screen,
     as,
     client: clients[as],
-    title: screen.variant ? `${screen.name} (${screen.variant})` : screen.name,
     path: screen.path.replace(/:(\w+)/g, (_, key) => ids[key]),
   }));
 }

@@ -4,7 +4,8 @@ export const questionStore = createStore(undefined);
 
 /**
  * Asks in a dialog, and resolves with the chosen answer's `value`, or undefined when it is dismissed. A question
- * is `{ title, message, details, icon, tone, answers: [{ label, value, variant }] }`.
+ * is `{ title, message, details, icon, tone, answers: [{ label, value, variant }] }`. The first answer is the way
+ * out, which stands left of one other, or below several.
  */
 export const ask = (question) =>
   new Promise((resolve) => {

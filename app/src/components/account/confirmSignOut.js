@@ -15,9 +15,9 @@ export async function confirmSignOut({ outbox }) {
         icon: "cloud-offline-outline",
         tone: "amber",
         answers: [
+          { label: "Stay signed in", variant: "secondary" },
           { label: "Keep them and sign out", value: "keep" },
           { label: "Discard them and sign out", value: "discard", variant: "danger" },
-          { label: "Stay signed in", variant: "secondary" },
         ],
       })
     : await confirmAction({

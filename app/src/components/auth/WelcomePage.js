@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import { useIsWide } from "../../hooks/useLayout";
 import Courthouse from "../common/Courthouse";
-import { layout } from "../common/layout";
 import Mark from "../common/Mark";
 import Words from "../common/Words";
 
@@ -18,7 +17,7 @@ export default function WelcomePage({ title, intro, children }) {
         bounces={false}
         contentContainerStyle={[styles.halves, isWide && styles.sideBySide]}
       >
-        <View style={[styles.brand, isWide && layout.fill, { paddingTop: top + 28 }]}>
+        <View style={[styles.brand, isWide && styles.half, { paddingTop: top + 28 }]}>
           <Courthouse width={isWide ? 320 : 130} />
           <Mark size={title && !isWide ? 56 : 84} />
           <Words
@@ -33,7 +32,7 @@ export default function WelcomePage({ title, intro, children }) {
           </Words>
           <Words color={colors.onDeep}>Every case, wherever you are.</Words>
         </View>
-        <View style={[styles.formSide, isWide && layout.fill, { paddingBottom: bottom + 24 }]}>
+        <View style={[styles.formSide, isWide && styles.half, { paddingBottom: bottom + 24 }]}>
           <View style={styles.form}>
             {title && (
               <Words role="heading" aria-level={2} size="title" weight="bold">
@@ -54,7 +53,7 @@ const styles = StyleSheet.create({
   halves: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
   brand: {
-    flexGrow: 1,
+    flexGrow: 2,
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
@@ -62,7 +61,8 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.deep,
   },
+  half: { flexGrow: 1, flexBasis: 0 },
   name: { marginTop: 10 },
-  formSide: { padding: 24, alignItems: "center", justifyContent: "center" },
+  formSide: { flexGrow: 1, padding: 24, alignItems: "center", justifyContent: "center" },
   form: { width: "100%", maxWidth: 400, gap: sizes.gap },
 });

@@ -3,6 +3,7 @@ import { caseKind } from "../../../../rules/cases/caseKind";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { displayValue } from "../../../../rules/fields/valueKinds";
 import { colors } from "../../constants/theme";
+import { usePaneWidth } from "../../hooks/useLayout";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
@@ -24,11 +25,11 @@ const facts = [
 ];
 
 // The top bar shows the names too, but cuts long ones short.
-const FITS_IN_TOP_BAR = 24;
+const lettersInTopBar = (paneWidth) => Math.min(24, (paneWidth - 150) / 11);
 
 export default function CaseFacts() {
   const record = useOpenCase();
-  const namesFit = caseTitle(record).length <= FITS_IN_TOP_BAR;
+  const namesFit = caseTitle(record).length <= lettersInTopBar(usePaneWidth());
   return (
     <RowPanel>
       {facts.slice(namesFit ? 2 : 0).map(({ name, icon, whenEmpty }) => {

@@ -26,7 +26,7 @@ export default memo(function CaseTile({ caseId, isOpen = false, style }) {
       style={[isOpen && styles.open, style]}
     >
       <Row gap={8}>
-        <Words weight="bold" lines={1} style={layout.fill}>
+        <Words weight="bold" lines={2} style={layout.fill}>
           {caseTitle(record)}
         </Words>
         <StatusPill status={record.status} />

@@ -8,7 +8,17 @@ import Tappable from "./Tappable";
 import Words from "./Words";
 
 /** An icon tile (or any `leading`), a title over a subtitle, and what trails: by default a chevron, if it is a button. */
-export default function ListRow({ icon, tone, leading, title, subtitle, trailing, titleLines = 2, ...rest }) {
+export default function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  titleLines = 2,
+  subtitleLines,
+  ...rest
+}) {
   const Frame = rest.onPress ? Tappable : Box;
   return (
     <Frame style={styles.row} {...rest}>
@@ -18,7 +28,7 @@ export default function ListRow({ icon, tone, leading, title, subtitle, trailing
           {title}
         </Words>
         {Boolean(subtitle) && (
-          <Words size="small" color={colors.muted}>
+          <Words size="small" color={colors.muted} lines={subtitleLines}>
             {subtitle}
           </Words>
         )}

@@ -15,6 +15,7 @@ export default function QuestionHost() {
   const hidden = details.length - MOST_DETAILS;
   const lines = [...details.slice(0, MOST_DETAILS), ...(hidden > 0 ? [`and ${hidden} more`] : [])];
   const inRow = answers.length <= 2;
+  const inOrder = inRow ? answers : [...answers.slice(1), answers[0]];
 
   return (
     <Dialog title={title} icon={icon} tone={tone} onDismiss={() => answer()}>
@@ -29,7 +30,7 @@ export default function QuestionHost() {
         </View>
       )}
       <View style={[styles.answers, inRow && styles.inRow]}>
-        {answers.map(({ value, ...button }) => (
+        {inOrder.map(({ value, ...button }) => (
           <ActionButton key={button.label} {...button} share={inRow} onPress={() => answer(value)} />
         ))}
       </View>

@@ -15,6 +15,14 @@
   border: 0 solid;
 }
 
+:where(button) {
+  text-align: start;
+}
+
+:where(input) {
+  text-overflow: ellipsis;
+}
+
 :where(.press-target) {
   position: relative;
   z-index: 0;
@@ -22,7 +30,6 @@
   padding: 0;
   appearance: none;
   background: none;
-  text-align: start;
   cursor: pointer;
   touch-action: manipulation;
 }

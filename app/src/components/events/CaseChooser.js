@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { limits } from "../../../../rules/limits";
 import { useCaseList } from "../../hooks/useCaseList";
+import { focusDialogInput } from "../../services/focus";
 import { caseReference } from "../../utils/caseWords";
 import ActionButton from "../common/ActionButton";
 import Dialog from "../common/Dialog";
@@ -19,6 +20,8 @@ const SHOWN = 5;
 export default function CaseChooser({ onChoose, onDismiss }) {
   const [q, setQuery] = useState("");
   const { cases, firstPage } = useCaseList({ q });
+  // Not autoFocus, after which the dialog cannot give the focus back.
+  useEffect(() => void focusDialogInput(), []);
   const nothing = firstPage.summary ? (
     <EmptyState icon="search-outline" title="No case found" hint="Search by debtor name or case number." />
   ) : (
@@ -31,7 +34,6 @@ export default function CaseChooser({ onChoose, onDismiss }) {
         value={q}
         onChange={setQuery}
         maxLength={limits.searchCharacters}
-        autoFocus
       />
       <Box style={styles.results}>
         {cases.slice(0, SHOWN).map((record) => (

@@ -8,7 +8,7 @@ import Icon from "../common/Icon";
 import { layout } from "../common/layout";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
-import { controlStyles } from "../forms/controlStyles";
+import { controlStyles, opensChooser } from "../forms/controlStyles";
 import FieldFrame from "../forms/FieldFrame";
 import CaseChooser from "./CaseChooser";
 
@@ -33,7 +33,7 @@ export default function CaseLinkField({ form }) {
       <Tappable
         role="combobox"
         aria-label="Case"
-        aria-expanded={isChoosing}
+        {...opensChooser}
         accessibilityValue={{ text: name }}
         onPress={() => setChoosing(true)}
         style={[controlStyles.box, styles.box]}

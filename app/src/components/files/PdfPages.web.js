@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import Skeleton from "../common/Skeleton";
 
 // scripts/buildWeb.js puts PDF.js here, outside the app's bundle.
 const PDFJS = `${window.location.origin}/pdfjs/`;
@@ -101,7 +102,8 @@ export default function PdfPages({ file: { content }, ...page }) {
     };
   }, [content]);
 
-  return Array.from({ length: loaded?.pdf.numPages ?? 0 }, (_, place) => (
+  if (!loaded) return <Skeleton cards={1} />;
+  return Array.from({ length: loaded.pdf.numPages }, (_, place) => (
     <PdfPage key={place} number={place + 1} {...loaded} {...page} />
   ));
 }

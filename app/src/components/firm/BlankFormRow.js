@@ -28,9 +28,9 @@ export default function BlankFormRow({ form, blank, disabled, onPick }) {
       message: `Added on ${formatDate(calendarDateOf(blank.addedAt))} from ${blank.fileName}. Without it, new packets cannot fill in this form.`,
       icon: "document-text-outline",
       answers: [
+        { label: "Cancel", variant: "secondary" },
         { label: "Replace", value: onPick },
         { label: "Remove", value: remove, variant: "danger" },
-        { label: "Cancel", variant: "secondary" },
       ],
     });
     choice?.();

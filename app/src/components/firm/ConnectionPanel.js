@@ -4,6 +4,7 @@ import { providers } from "../../../../rules/integrations/providers";
 import { inSentence } from "../../../../rules/text";
 import { colors } from "../../constants/theme";
 import { useFirmCall } from "../../hooks/useFirmCall";
+import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { useIsOnline } from "../../hooks/useSynced";
 import { confirmAction, showFailure } from "../../services/questions";
 import { showToast } from "../../services/toast";
@@ -39,6 +40,7 @@ export default function ConnectionPanel({ integration }) {
   const { label, setting, manualWay } = providers[provider];
   const call = useFirmCall(integrationsRead);
   const disabled = !useIsOnline();
+  const hasRoomForIcon = useRoomForIcons();
   const [isConnecting, setConnecting] = useState(false);
   const save = (connection) => call("PUT", `/integrations/${provider}`, connection);
 
@@ -61,7 +63,7 @@ export default function ConnectionPanel({ integration }) {
   return (
     <Panel role="group" aria-label={label}>
       <Row>
-        <IconTile icon={icons[provider]} />
+        {hasRoomForIcon && <IconTile icon={icons[provider]} />}
         <Words weight="bold" style={layout.fill}>
           {label}
         </Words>

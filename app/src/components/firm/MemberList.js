@@ -58,6 +58,7 @@ export default function MemberList({ cursor }) {
             leading={<Avatar name={item.displayName} size={40} />}
             title={item.displayName}
             subtitle={item.email}
+            subtitleLines={1}
             onPress={isOnline ? () => setMember(item) : undefined}
             trailing={
               <View style={{ gap: 4, alignItems: "flex-end" }}>

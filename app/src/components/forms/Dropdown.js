@@ -1,17 +1,26 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import SelectDropdown from "react-native-select-dropdown";
 import { filterByWords } from "../../../../rules/search";
 import { colors, corners, shadows, sizes, tones, typefaces } from "../../constants/theme";
 import { useFocusableFrame } from "../../hooks/useFocusableFrame";
 import { useMenuPlace } from "../../hooks/useMenuPlace";
-import { focusDialogInput } from "../../services/focus";
+import { focusDialogInput, revealControl } from "../../services/focus";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
 import Words from "../common/Words";
-import { controlStyles } from "./controlStyles";
+import { controlStyles, opensChooser } from "./controlStyles";
 
 const WORTH_SEARCHING = 15;
+
+/** The library reports no closing by Escape, and its search box takes the focus for good. */
+function OpenChevron({ frame }) {
+  useEffect(() => {
+    const giveFocusBack = () => frame.current && revealControl(frame.current);
+    return giveFocusBack;
+  }, [frame]);
+  return <Icon name="chevron-up" size={18} color={colors.ink} />;
+}
 
 /** Picks one of `options` (`{ value, label, keywords }`). A long list can be searched. */
 export default function Dropdown({
@@ -41,7 +50,7 @@ export default function Dropdown({
     <View
       accessibilityRole="combobox"
       aria-label={label}
-      aria-expanded={isOpen}
+      {...opensChooser}
       accessibilityValue={{ text: chosen?.label }}
       style={[controlStyles.box, styles.button, isWrong && controlStyles.wrong, style]}
     >
@@ -50,7 +59,7 @@ export default function Dropdown({
           {chosen?.label ?? placeholder}
         </Words>
       )}
-      <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} color={colors.ink} />
+      {isOpen ? <OpenChevron frame={frame} /> : <Icon name="chevron-down" size={18} color={colors.ink} />}
     </View>
   );
   const renderItem = (option) => (

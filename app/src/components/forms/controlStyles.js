@@ -15,3 +15,6 @@ export const controlStyles = StyleSheet.create({
   focused: { borderColor: colors.brand, boxShadow: `inset 0 0 0 1px ${colors.brand}` },
   wrong: { borderColor: colors.error, boxShadow: `inset 0 0 0 1px ${colors.error}` },
 });
+
+/** A chooser is a dialog, so its field is closed whenever a screen reader can reach it. */
+export const opensChooser = { "aria-haspopup": "dialog", "aria-expanded": false };

@@ -1,9 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { joinTypingRuns } from "../../../../rules/history/historyEntries";
 import { saveSentences } from "../../../../rules/records/changeWords";
 import { recordKinds } from "../../../../rules/records/recordKinds";
 import { recordLooks } from "../../constants/recordLooks";
 import { useCaseDashboard, useOpenCase } from "../../hooks/useOpenCase";
+import { leadingTo } from "../../navigation/moves";
 import { dotted, shortWhen } from "../../utils/when";
 import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
@@ -20,15 +20,11 @@ function headline(entry) {
 }
 
 export default function LatestChanges() {
-  const navigation = useNavigation();
   const { id: caseId } = useOpenCase();
   const saves = joinTypingRuns(useCaseDashboard().summary?.history ?? []);
   if (!saves.length) return null;
   return (
-    <Section
-      title="Latest changes"
-      action={{ label: "See history", onPress: () => navigation.navigate("History", { caseId }) }}
-    >
+    <Section title="Latest changes" action={{ label: "See history", ...leadingTo("History", { caseId }) }}>
       <RowPanel>
         {saves.slice(0, SHOWN).map((entry) => (
           <ListRow

@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import { countOf } from "../../../../rules/text";
 import { useIntake } from "../../hooks/useIntake";
+import { leadingTo } from "../../navigation/moves";
 import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
 
 /** On Overview, for as long as the client's answers are waiting for someone. */
 export default function IntakeNudge() {
-  const navigation = useNavigation();
   const { intake, conflicts } = useIntake();
   if (!intake?.awaitsImport && !conflicts.length) return null;
   const look = intake.awaitsImport
@@ -24,7 +23,7 @@ export default function IntakeNudge() {
       };
   return (
     <RowPanel>
-      <ListRow {...look} onPress={() => navigation.navigate("Intake", { caseId: intake.caseId })} />
+      <ListRow {...look} {...leadingTo("Intake", { caseId: intake.caseId })} />
     </RowPanel>
   );
 }

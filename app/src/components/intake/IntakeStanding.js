@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { intakeStatusLabels, isHandedIn } from "../../../../rules/intake/intakeRequest";
 import { steps } from "../../../../rules/workflow/steps";
+import { leadingTo } from "../../navigation/moves";
 import { whenInSentence } from "../../utils/when";
 import IconLine from "../common/IconLine";
 import { layout } from "../common/layout";
@@ -21,7 +21,6 @@ const pills = {
 
 /** How far the client has come, and what has happened when. */
 export default function IntakeStanding({ intake }) {
-  const navigation = useNavigation();
   const { caseId, status, finishedSections, sentAt, sentByName, savedAt, submittedAt, importedAt } = intake;
   const progress = `${finishedSections.length} of ${steps.length} sections done`;
   const happenings = [
@@ -46,11 +45,7 @@ export default function IntakeStanding({ intake }) {
         <IconLine key={icon} icon={icon} text={`${words} ${whenInSentence(instant)}`} lines={0} />
       ))}
       {savedAt && (
-        <TextLink
-          label="Read the answers"
-          onPress={() => navigation.navigate("IntakeAnswers", { caseId })}
-          style={styles.read}
-        />
+        <TextLink label="Read the answers" {...leadingTo("IntakeAnswers", { caseId })} style={styles.read} />
       )}
     </Panel>
   );

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { asProcess } from "../../../../rules/tasks/processKind";
 import { useRoomForIcons } from "../../hooks/useRoomForIcons";
+import { leadingTo } from "../../navigation/moves";
 import { dotted } from "../../utils/when";
 import ListRow from "../common/ListRow";
 import Pill from "../common/Pill";
@@ -9,7 +9,6 @@ import Section from "../common/Section";
 import { workInWords } from "./processWords";
 
 export default function FirmProcesses({ processes }) {
-  const navigation = useNavigation();
   const hasRoom = useRoomForIcons();
   return (
     <Section title="Your processes">
@@ -24,7 +23,7 @@ export default function FirmProcesses({ processes }) {
               workInWords(asProcess(process)),
             )}
             trailing={process.isDefault ? <Pill label="Default" tone="green" /> : undefined}
-            onPress={() => navigation.navigate("EditProcess", { processId: process.id })}
+            {...leadingTo("EditProcess", { processId: process.id })}
           />
         ))}
       </RowPanel>

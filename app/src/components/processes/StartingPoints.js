@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { builtInProcesses } from "../../../../rules/tasks/builtInProcesses";
 import { sampleProcessFile } from "../../../../rules/tasks/sampleProcessFile";
 import { useRoomForIcons } from "../../hooks/useRoomForIcons";
+import { leadingTo } from "../../navigation/moves";
 import { handOverCsv } from "../../services/files/csvFiles";
 import { showFailure } from "../../services/questions";
 import Icon from "../common/Icon";
@@ -11,7 +11,6 @@ import Section from "../common/Section";
 import { workInWords } from "./processWords";
 
 export default function StartingPoints() {
-  const navigation = useNavigation();
   const hasRoom = useRoomForIcons();
   return (
     <Section title="Starting points">
@@ -23,7 +22,7 @@ export default function StartingPoints() {
             tone="grey"
             title={process.name}
             subtitle={`Copy and adapt its ${workInWords(process)}`}
-            onPress={() => navigation.navigate("NewProcess", { from: process.id })}
+            {...leadingTo("NewProcess", { from: process.id })}
           />
         ))}
         <ListRow

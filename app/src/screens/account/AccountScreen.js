@@ -12,11 +12,11 @@ import RowPanel from "../../components/common/RowPanel";
 import TopBar from "../../components/common/TopBar";
 import Words from "../../components/common/Words";
 import { useSession } from "../../hooks/useSession";
+import { leadingTo } from "../../navigation/moves";
 import { showFailure } from "../../services/questions";
 
-export default function AccountScreen({ navigation }) {
+export default function AccountScreen() {
   const { user, workspace } = useSession();
-  const opening = (screen) => () => navigation.navigate(screen);
   return (
     <Page narrow bar={<TopBar title="Account" />}>
       <Panel>
@@ -35,11 +35,11 @@ export default function AccountScreen({ navigation }) {
         </Row>
       </Panel>
       <RowPanel>
-        <ListRow icon="person-outline" title="Edit profile" onPress={opening("YourProfile")} />
-        <ListRow icon="key-outline" title="Change password" onPress={opening("ChangePassword")} />
-        <ListRow icon="cloud-upload-outline" title="Unsent changes" onPress={opening("UnsentChanges")} />
+        <ListRow icon="person-outline" title="Edit profile" {...leadingTo("YourProfile")} />
+        <ListRow icon="key-outline" title="Change password" {...leadingTo("ChangePassword")} />
+        <ListRow icon="cloud-upload-outline" title="Unsent changes" {...leadingTo("UnsentChanges")} />
         {may(user, "manageFirm") && (
-          <ListRow icon="settings-outline" title="Firm settings" onPress={opening("FirmSettings")} />
+          <ListRow icon="settings-outline" title="Firm settings" {...leadingTo("FirmSettings")} />
         )}
       </RowPanel>
       <RowPanel>

@@ -60,7 +60,7 @@ export default function OverviewScreen() {
   };
   return (
     <CasePage standsAlone action={!readOnly && edit}>
-      <Cards caseId={caseId} />{" "}
+      <Cards caseId={caseId} />
     </CasePage>
   );
 }

@@ -8,16 +8,18 @@ import NotLoaded from "../../components/sync/NotLoaded";
 import FirmFileList from "../../components/templates/FirmFileList";
 import { useRead } from "../../hooks/useRead";
 import { useIsOnline } from "../../hooks/useSynced";
+import { leadingTo } from "../../navigation/moves";
 import { packetLibraryRead } from "../../sync/reads/packetReads";
 import { templateSummary } from "../../utils/templateWords";
 
-export default function PacketTemplatesScreen({ navigation }) {
+const leadingToTemplate = (templateId, from) =>
+  leadingTo("PacketTemplate", { templateId, ...(from && { from }) });
+
+export default function PacketTemplatesScreen() {
   const state = useRead(packetLibraryRead);
   const disabled = !useIsOnline();
   const { items = [], files } = state.summary ?? {};
   const own = items.filter(({ builtIn }) => !builtIn);
-  const open = (templateId, from) =>
-    navigation.navigate("PacketTemplate", { templateId, ...(from && { from }) });
   const described = (template) => ({
     icon: "documents-outline",
     title: template.name,
@@ -29,7 +31,13 @@ export default function PacketTemplatesScreen({ navigation }) {
       title="Packet templates"
       permission="manageTemplates"
       footer={
-        <ActionButton label="New template" icon="add" share disabled={disabled} onPress={() => open("new")} />
+        <ActionButton
+          label="New template"
+          icon="add"
+          share
+          disabled={disabled}
+          {...leadingToTemplate("new")}
+        />
       }
     >
       {state.summary ? (
@@ -37,7 +45,7 @@ export default function PacketTemplatesScreen({ navigation }) {
           <Section title="Your templates">
             <RowPanel>
               {own.map((template) => (
-                <ListRow key={template.id} {...described(template)} onPress={() => open(template.id)} />
+                <ListRow key={template.id} {...described(template)} {...leadingToTemplate(template.id)} />
               ))}
               {!own.length && (
                 <ListRow
@@ -64,7 +72,7 @@ export default function PacketTemplatesScreen({ navigation }) {
                         label="Copy"
                         aria-label={`Copy ${template.name}`}
                         disabled={disabled}
-                        onPress={() => open("new", template.id)}
+                        {...leadingToTemplate("new", template.id)}
                       />
                     }
                   />

@@ -9,11 +9,12 @@ import NotLoaded from "../../components/sync/NotLoaded";
 import { useProcessUpload } from "../../hooks/useProcessUpload";
 import { useRead } from "../../hooks/useRead";
 import { useIsOnline } from "../../hooks/useSynced";
+import { leadingTo } from "../../navigation/moves";
 import { chooseCsv } from "../../services/files/csvFiles";
 import { showFailure } from "../../services/questions";
 import { processesRead } from "../../sync/reads/processesRead";
 
-export default function ProcessesScreen({ navigation }) {
+export default function ProcessesScreen() {
   const state = useRead(processesRead);
   const processes = state.summary?.items;
   const disabled = !useIsOnline();
@@ -29,12 +30,7 @@ export default function ProcessesScreen({ navigation }) {
         busy={isUploading}
         onPress={() => chooseCsv().then(upload, showFailure)}
       />
-      <ActionButton
-        label="New process"
-        share
-        disabled={disabled}
-        onPress={() => navigation.navigate("NewProcess")}
-      />
+      <ActionButton label="New process" share disabled={disabled} {...leadingTo("NewProcess")} />
     </>
   );
 

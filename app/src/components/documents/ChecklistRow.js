@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
 import { useAddFiles } from "../../hooks/useAddFiles";
-import { usePaneWidth } from "../../hooks/useLayout";
+import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { useWorkspace } from "../../hooks/useSession";
 import { useSynced } from "../../hooks/useSynced";
 import { failureOf } from "../../hooks/useUploadState";
@@ -12,8 +12,6 @@ import { Box } from "../common/primitives";
 import DropZone from "../files/DropZone";
 import { itemSummary, statusPills, typeIcons } from "./documentLooks";
 import UploadRow from "./UploadRow";
-
-const ROOM_FOR_ICON = 350;
 
 function usePill({ row, status, uploads }) {
   const hasUnsentEdit = useWaiting("document", row.id);
@@ -32,7 +30,7 @@ export default function ChecklistRow({ item, children, ...button }) {
   return (
     <DropZone label={`Add to ${row.name}`} onFiles={useAddFiles(row)} disabled={readOnly} style={styles.zone}>
       <ListRow
-        icon={usePaneWidth() >= ROOM_FOR_ICON && typeIcons[row.type]}
+        icon={useRoomForIcons() && typeIcons[row.type]}
         tone={files.length ? filedTone : neededTone}
         title={row.name}
         titleLines={3}

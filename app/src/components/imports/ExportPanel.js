@@ -1,11 +1,10 @@
-import { useState } from "react";
 import { CSV } from "../../../../rules/csv/cells";
 import { calendarDateOf, formatDate } from "../../../../rules/dates";
 import { colors } from "../../constants/theme";
+import { useBusyAction } from "../../hooks/useBusyAction";
 import { useWorkspace } from "../../hooks/useSession";
 import { useIsOnline } from "../../hooks/useSynced";
 import { handOverFile } from "../../services/files/csvFiles";
-import { showFailure } from "../../services/questions";
 import ActionButton from "../common/ActionButton";
 import Panel from "../common/Panel";
 import Section from "../common/Section";
@@ -14,15 +13,10 @@ import Words from "../common/Words";
 export default function ExportPanel() {
   const { files } = useWorkspace();
   const isOnline = useIsOnline();
-  const [isBusy, setBusy] = useState(false);
-
-  async function exportCases() {
+  const exportCases = useBusyAction(async () => {
     const name = `Cases ${formatDate(calendarDateOf())}.csv`;
-    setBusy(true);
-    await handOverFile(
-      await files.open({ path: "/exports/cases", name, mediaType: CSV }).finally(() => setBusy(false)),
-    );
-  }
+    await handOverFile(await files.open({ path: "/exports/cases", name, mediaType: CSV }));
+  });
 
   return (
     <Section title="Export">
@@ -35,9 +29,8 @@ export default function ExportPanel() {
           label="Export case list"
           icon="download-outline"
           variant="secondary"
-          busy={isBusy}
           disabled={!isOnline}
-          onPress={() => exportCases().catch(showFailure)}
+          {...exportCases}
         />
       </Panel>
     </Section>

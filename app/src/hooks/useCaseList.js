@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { findCases } from "../../../rules/cases/caseSearch";
 import { casePageRead } from "../sync/reads/caseReads";
 import { sharedWork } from "../utils/sharedWork";
@@ -15,11 +15,10 @@ const ordered = sharedWork((cases) => findCases(cases, {}));
 export function useCaseList({ q, chapter, status }) {
   const workspace = useWorkspace();
   const filters = useMemo(() => ({ q: q.trim() || undefined, chapter, status }), [q, chapter, status]);
-  const shownFilters = useDeferredValue(filters);
   const everyCase = ordered(useRecords("case"));
   const cases = useMemo(
-    () => (Object.values(shownFilters).some(Boolean) ? findCases(everyCase, shownFilters) : everyCase),
-    [everyCase, shownFilters],
+    () => (Object.values(filters).some(Boolean) ? findCases(everyCase, filters) : everyCase),
+    [everyCase, filters],
   );
 
   const [askedFilters, setAskedFilters] = useState(filters);
@@ -49,5 +48,5 @@ export function useCaseList({ q, chapter, status }) {
     fetchPages(false);
   }
 
-  return { cases, onRowSeen, firstPage: useReadState(casePageRead(shownFilters)) };
+  return { cases, onRowSeen, firstPage: useReadState(casePageRead(filters)) };
 }

@@ -3,7 +3,7 @@ import { set, useForm, useWatch } from "react-hook-form";
 import { validValues } from "../../../rules/fields/checkFields";
 import { fieldNamed, leafFields } from "../../../rules/fields/fieldTree";
 import { createStore } from "../utils/store";
-import { fromTyped, soundValues, toTyped } from "../utils/typedValues";
+import { fromTyped, toTyped } from "../utils/typedValues";
 
 /**
  * A form over described fields (rules/fields), for Field, FieldParts and SubmitButton. It starts from `values`, or
@@ -98,7 +98,3 @@ export const useFormValue = (form, derive, within) =>
     name: within,
     compute: (typed) => derive(fromTyped(fieldsWithin(form, within), typed ?? {}, form.context)),
   });
-
-/** Like useFormValue, without the values that are wrong so far: for a total that follows the typing. */
-export const useSoundValue = (form, derive) =>
-  useFormValue(form, (values) => derive(soundValues(form.fields, values, form.context)));

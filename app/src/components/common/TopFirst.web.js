@@ -9,7 +9,7 @@ const ROOM = { height: "100vh", width: "100%", flexShrink: 0 };
 const grew = createSignal();
 
 function isInView(room) {
-  if (room.closest(".covered")) return false;
+  if (room.closest(".covered:not(.ahead)")) return false;
   // Whatever holds the room and is shorter than it must be what scrolls.
   let scroller = room;
   while (scroller.parentElement && scroller.offsetHeight >= room.offsetHeight)

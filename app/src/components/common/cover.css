@@ -20,6 +20,7 @@
   min-height: 0;
   display: grid;
   grid-template: minmax(0, 1fr) / minmax(0, 1fr);
+  isolation: isolate;
 }
 
 .part {
@@ -37,22 +38,21 @@
   display: flex !important;
 }
 
-.ahead,
-.covered {
-  visibility: hidden;
-}
-
 .covered {
   content-visibility: hidden;
+  z-index: -1;
 }
 
-/* Covering a screen changes these two, and every element in it would be styled again to inherit them. */
-@supports (content-visibility: hidden) {
-  .covered > .screen-content {
-    visibility: visible;
+@supports not (content-visibility: hidden) {
+  .covered {
+    visibility: hidden;
   }
+}
 
+/* The stack changes these two as it covers a screen, and every element in it would be styled again to inherit them. */
+@supports (content-visibility: hidden) {
   .screen-content {
+    visibility: visible;
     pointer-events: auto;
   }
 }

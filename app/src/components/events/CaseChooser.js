@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { limits } from "../../../../rules/limits";
@@ -19,7 +19,7 @@ const SHOWN = 5;
 /** Finds one of the firm's cases. `onChoose` gets its id, or "" for none. */
 export default function CaseChooser({ onChoose, onDismiss }) {
   const [q, setQuery] = useState("");
-  const { cases, firstPage } = useCaseList({ q });
+  const { cases, firstPage } = useCaseList({ q: useDeferredValue(q) });
   // Not autoFocus, after which the dialog cannot give the focus back.
   useEffect(() => void focusDialogInput(), []);
   const nothing = firstPage.summary ? (

@@ -11,10 +11,15 @@ const shapeOf = (page) => {
   return width / height;
 };
 
+// One for all files, since starting it takes longer than drawing a page.
+let worker;
+
 async function startLoading(content) {
   const pdfjs = await import(/* @metro-ignore */ `${PDFJS}pdf.min.mjs`);
   pdfjs.GlobalWorkerOptions.workerSrc = `${PDFJS}pdf.worker.min.mjs`;
+  worker ??= new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS });
   return pdfjs.getDocument({
+    worker,
     data: await content.arrayBuffer(),
     cMapUrl: `${PDFJS}cmaps/`,
     iccUrl: `${PDFJS}iccs/`,

@@ -1,11 +1,11 @@
 import { countOf } from "../../../../rules/text";
 import { assetTotals } from "../../../../rules/workflow/totals";
-import { useSoundValue } from "../../hooks/useFieldForm";
+import { useSoundValues } from "../../hooks/useSoundValues";
 import Figures from "./Figures";
 import TotalPanel from "./TotalPanel";
 
 export default function AssetSummary({ form }) {
-  const { count, total, classes } = useSoundValue(form, assetTotals);
+  const { count, total, classes } = assetTotals(useSoundValues(form));
   const [realEstate, vehicles] = classes;
   const rest = { label: "Everything else", cents: total - realEstate.cents - vehicles.cents };
   return (

@@ -6,7 +6,7 @@ import {
   paidFromWages,
   securedPayments,
 } from "../../../../rules/workflow/totals";
-import { useSoundValue } from "../../hooks/useFieldForm";
+import { useSoundValues } from "../../hooks/useSoundValues";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
 import RowPanel from "../common/RowPanel";
@@ -17,8 +17,7 @@ import { assetIcon } from "./rowLooks";
 import TotalPanel from "./TotalPanel";
 
 function Budget({ form }) {
-  const typedExpenses = useSoundValue(form, (expenses) => expenses);
-  const { income, expenses, net } = monthlyBudget({ ...form.context, expenses: typedExpenses });
+  const { income, expenses, net } = monthlyBudget({ ...form.context, expenses: useSoundValues(form) });
   return (
     <TotalPanel label="Monthly expenses" cents={expenses}>
       <Figures

@@ -1,10 +1,10 @@
 import { incomeTotals } from "../../../../rules/workflow/totals";
-import { useSoundValue } from "../../hooks/useFieldForm";
+import { useSoundValues } from "../../hooks/useSoundValues";
 import Figures from "./Figures";
 import TotalPanel from "./TotalPanel";
 
 export default function IncomeSummary({ form }) {
-  const { debtor, spouse, total } = useSoundValue(form, (income) => incomeTotals({ income }));
+  const { debtor, spouse, total } = incomeTotals({ income: useSoundValues(form) });
   const figures = [
     { label: "Gross pay", cents: debtor.gross + spouse.gross },
     { label: "Deductions", cents: debtor.deductions + spouse.deductions },

@@ -4,9 +4,9 @@ import { decisionFields } from "../../../rules/credit/creditImport";
 import { checkFields } from "../../../rules/fields/checkFields";
 import { countOf } from "../../../rules/text";
 import { importCreditors } from "../services/api/creditCalls";
-import { showFailure } from "../services/questions";
 import { showToast } from "../services/toast";
 import { fromTyped } from "../utils/typedValues";
+import { useBusyAction } from "./useBusyAction";
 import { useOpenCase } from "./useOpenCase";
 import { useWorkspace } from "./useSession";
 import { useRecords } from "./useSynced";
@@ -21,7 +21,6 @@ export function useCreditReview(report) {
   const debts = useRecords("debt", caseRecord.id);
   const accounts = useMemo(() => (report ? reviewAccounts(report, debts) : []), [report, debts]);
   const [choices, setChoices] = useState({});
-  const [isImporting, setImporting] = useState(false);
   const decide = useCallback(
     (id, changes) => setChoices((all) => ({ ...all, [id]: { ...all[id], error: undefined, ...changes } })),
     [],
@@ -50,11 +49,6 @@ export function useCreditReview(report) {
     showToast(`${countOf(added, "debt")} added`);
   }
 
-  async function importTicked() {
-    setImporting(true);
-    await send().catch(showFailure);
-    setImporting(false);
-  }
-
+  const { onPress: importTicked, busy: isImporting } = useBusyAction(send);
   return { accounts, ticked, choiceOn, decide, importTicked, isImporting };
 }

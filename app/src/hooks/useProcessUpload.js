@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { inQuotes } from "../../../rules/csv/cells";
 import { listInWords } from "../../../rules/text";
 import { sendCsv } from "../services/files/csvFiles";
-import { ask, showFailure } from "../services/questions";
+import { ask } from "../services/questions";
 import { showToast } from "../services/toast";
 import { processesRead } from "../sync/reads/processesRead";
+import { useBusyAction } from "./useBusyAction";
 import { useWorkspace } from "./useSession";
 
 const tellOfUnused = (columns) =>
@@ -21,7 +21,6 @@ const tellOfUnused = (columns) =>
 export function useProcessUpload() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const [isUploading, setUploading] = useState(false);
 
   async function send(file) {
     const { id, unusedColumns } = await sendCsv(workspace, {
@@ -35,12 +34,6 @@ export function useProcessUpload() {
     else showToast("Process uploaded");
   }
 
-  async function upload(file) {
-    if (!file) return;
-    setUploading(true);
-    await send(file).catch((error) => void showFailure(error, "This file was not uploaded"));
-    setUploading(false);
-  }
-
-  return { upload, isUploading };
+  const { onPress, busy } = useBusyAction(send, "This file was not uploaded");
+  return { upload: (file) => file && onPress(file), isUploading: busy };
 }

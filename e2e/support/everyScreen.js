@@ -51,6 +51,7 @@ export const everyScreen = [
     { name: "EditCase", path: "/edit", shows: "Save changes" },
     {
       name: "EditNote",
+      as: "staff",
       path: "/notes/:note",
       shows: "Delete meeting note",
       dialogs: [["Delete meeting note"]],

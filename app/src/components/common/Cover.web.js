@@ -1,4 +1,5 @@
 import { createContext, use, useLayoutEffect, useRef, useState } from "react";
+import { flushSync } from "react-dom";
 import { afterPaint } from "../../services/afterPaint";
 import "./cover.css";
 
@@ -17,18 +18,22 @@ export default function Cover({ isCovered, screen = false, children }) {
   const frame = useRef();
   const [isAhead, setAhead] = useState(isCovered);
   if (isAhead && !isCovered) setAhead(false);
-  // A browser lays out what is covered only when asked for its size.
-  useLayoutEffect(
-    () => void (isAhead && frame.current.firstElementChild?.getBoundingClientRect()),
-    [isAhead],
-  );
+  const [isLaidOut, setLaidOut] = useState(!isCovered);
+  useLayoutEffect(() => {
+    if (isLaidOut) return;
+    // Covered only once it is laid out, but before any paint: measuring under a cover is many times slower.
+    queueMicrotask(() => {
+      frame.current?.getBoundingClientRect();
+      flushSync(() => setLaidOut(true));
+    });
+  }, [isLaidOut]);
   useLayoutEffect(() => (isCovered ? keepFocus(frame.current) : undefined), [isCovered]);
 
   const content = <AheadContext value={use(AheadContext) || isAhead}>{children}</AheadContext>;
   return (
     <div
       ref={frame}
-      className={`${screen ? "screen" : "part"} ${isAhead ? "ahead" : ""} ${isCovered ? "covered" : ""}`}
+      className={`${screen ? "screen" : "part"} ${isAhead ? "ahead" : ""} ${isCovered && isLaidOut ? "covered" : ""}`}
     >
       {screen ? <div className="screen-content">{content}</div> : content}
     </div>

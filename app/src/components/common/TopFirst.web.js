@@ -8,14 +8,7 @@ import { AheadContext } from "./Cover.web";
 const ROOM = { height: "100vh", width: "100%", flexShrink: 0 };
 const grew = createSignal();
 
-function isInView(room) {
-  if (room.closest(".covered:not(.ahead)")) return false;
-  // Whatever holds the room and is shorter than it must be what scrolls.
-  let scroller = room;
-  while (scroller.parentElement && scroller.offsetHeight >= room.offsetHeight)
-    scroller = scroller.parentElement;
-  return room.getBoundingClientRect().top < scroller.getBoundingClientRect().bottom;
-}
+const isInView = (room) => !room.closest(".covered") && room.getBoundingClientRect().top < innerHeight;
 
 /** Holds the place of the children to come, which keeps whatever follows them below the fold. */
 function Rest({ onInView, onPainted }) {

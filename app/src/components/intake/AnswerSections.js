@@ -9,6 +9,7 @@ import ListRow from "../common/ListRow";
 import Row from "../common/Row";
 import RowPanel from "../common/RowPanel";
 import Section from "../common/Section";
+import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";
 
 function FoldedAnswers({ label, figure, lines }) {
@@ -49,7 +50,7 @@ const drawLine = ({ name, ...line }) =>
 export default function AnswerSections({ filer, answers, forClient = false, actionFor }) {
   const context = { ...clientContext(filer, answers), forClient };
   const counted = countedAnswers(filer, answers);
-  return questionnaire.map((step) => {
+  const sections = questionnaire.map((step) => {
     const lines = answerLines(step.fields, counted[step.name], context);
     return (
       <Section key={step.name} title={forClient ? step.ask : step.label} action={actionFor?.(step)}>
@@ -64,6 +65,7 @@ export default function AnswerSections({ filer, answers, forClient = false, acti
       </Section>
     );
   });
+  return <TopFirst first={1}>{sections}</TopFirst>;
 }
 
 const styles = StyleSheet.create({

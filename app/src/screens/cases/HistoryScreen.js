@@ -9,6 +9,7 @@ import PastSave from "../../components/history/PastSave";
 import NotLoaded from "../../components/sync/NotLoaded";
 import { sizes } from "../../constants/theme";
 import { useCaseHistory } from "../../hooks/useCaseHistory";
+import { useRowsInView } from "../../hooks/useLayout";
 import { dayInWords } from "../../utils/when";
 
 const dayOf = (entry) => entry && dayInWords(entry.createdAt);
@@ -16,6 +17,7 @@ const dayOf = (entry) => entry && dayInWords(entry.createdAt);
 export default function HistoryScreen() {
   const { entries, isComplete, loadMore, ...state } = useCaseHistory();
   const saves = joinTypingRuns(entries);
+  const rowsInView = useRowsInView({ rowHeight: 82, otherHeight: 110 });
 
   function renderSave({ item, index }) {
     const save = <PastSave entry={item} />;
@@ -28,7 +30,7 @@ export default function HistoryScreen() {
         data={saves}
         renderItem={renderSave}
         onEndReached={loadMore}
-        initialNumToRender={7}
+        initialNumToRender={rowsInView}
         windowSize={5}
         contentContainerStyle={styles.list}
         ListEmptyComponent={

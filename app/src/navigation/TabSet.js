@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
-import { startTransition, useCallback, useEffect, useState } from "react";
+import { memo, startTransition, useCallback, useEffect, useState } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import ScreenFrame from "./ScreenFrame";
 import TabStrip from "./TabStrip";
@@ -10,26 +10,28 @@ const NO_HEADER = { headerShown: false };
 const DRAWN = { lazy: false };
 const [FIRST_PAUSE, LATER_PAUSE] = [200, 30];
 
-/** The tabs that are drawn though nobody has opened them yet. They join one by one, while nothing is more urgent. */
-function useTabsDrawnAhead(tabs) {
-  const wanted = tabs.filter(({ waitsToBeOpened }) => !waitsToBeOpened);
-  const [count, setCount] = useState(0);
-  const hasMore = useIsFocused() && count < wanted.length;
+/**
+ * Counts up the tabs that are drawn though nobody has opened them yet, while nothing is more urgent. It stands apart
+ * so that covering the tabs does not redraw them.
+ */
+function DrawingAhead({ count, onCount }) {
+  const isShown = useIsFocused();
   useEffect(() => {
-    if (!hasMore) return undefined;
+    if (!isShown) return undefined;
     const timer = setTimeout(
-      () => startTransition(() => setCount(count + 1)),
+      () => startTransition(() => onCount(count + 1)),
       count ? LATER_PAUSE : FIRST_PAUSE,
     );
     return () => clearTimeout(timer);
-  }, [hasMore, count]);
-  return wanted.slice(0, count);
+  }, [isShown, count, onCount]);
+  return null;
 }
 
 /** Bottom tabs from a table of `{ name, icon, component }`. */
-export default function TabSet({ tabs, showsStrip = true }) {
+export default memo(function TabSet({ tabs, showsStrip = true }) {
   const insets = useSafeAreaInsets();
-  const drawnAhead = useTabsDrawnAhead(tabs);
+  const [count, setCount] = useState(0);
+  const wanted = tabs.filter(({ waitsToBeOpened }) => !waitsToBeOpened);
   const inItsFrame = useCallback(
     ({ children }) => (
       // The strip already keeps clear of the home bar.
@@ -40,20 +42,23 @@ export default function TabSet({ tabs, showsStrip = true }) {
     [showsStrip, insets],
   );
   return (
-    <Tabs.Navigator
-      backBehavior="fullHistory"
-      screenOptions={NO_HEADER}
-      tabBar={(props) => showsStrip && <TabStrip tabs={tabs} {...props} />}
-      screenLayout={inItsFrame}
-    >
-      {tabs.map((tab) => (
-        <Tabs.Screen
-          key={tab.name}
-          name={tab.name}
-          component={tab.component}
-          options={drawnAhead.includes(tab) ? DRAWN : undefined}
-        />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        screenOptions={NO_HEADER}
+        tabBar={(props) => showsStrip && <TabStrip tabs={tabs} {...props} />}
+        screenLayout={inItsFrame}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen
+            key={tab.name}
+            name={tab.name}
+            component={tab.component}
+            options={wanted.slice(0, count).includes(tab) ? DRAWN : undefined}
+          />
+        ))}
+      </Tabs.Navigator>
+      {count < wanted.length && <DrawingAhead count={count} onCount={setCount} />}
+    </>
   );
-}
+});

@@ -9,7 +9,11 @@ const { isMainThread } = require("node:worker_threads");
 
 const addresses = Object.entries(process.env)
   .filter(([setting]) => setting.endsWith("_URL"))
-  .map(([setting, url]) => ({ setting, host: new URL(url).hostname, port: Number(new URL(url).port || 5432) }));
+  .map(([setting, url]) => ({
+    setting,
+    host: new URL(url).hostname,
+    port: Number(new URL(url).port || 5432),
+  }));
 
 const record = (line) => fs.appendFileSync(process.env.CONTACTS_FILE, `${line}\n`);
 
@@ -35,6 +39,10 @@ watch(dgram.Socket.prototype, "send", () => refuse("a datagram"));
 watch(childProcess.ChildProcess.prototype, "spawn", ({ file }) => refuse(`running ${file}`));
 for (const owner of [dns, dns.promises, dns.Resolver.prototype, dns.promises.Resolver.prototype]) {
   for (const name of Object.getOwnPropertyNames(owner).filter((key) => /^(lookup|resolve|reverse)/.test(key)))
-    watch(owner, name, (host) => addresses.some((address) => address.host === host) || refuse(`looking up ${host}`));
+    watch(
+      owner,
+      name,
+      (host) => addresses.some((address) => address.host === host) || refuse(`looking up ${host}`),
+    );
 }
 if (!isMainThread) record("a worker thread");

@@ -44,8 +44,8 @@ export default memo(function StepPage({ ref, step, workflow, drawAhead }) {
           <ActionButton
             label={next ? `Next: ${next.label}` : "Finish"}
             share
+            // It always saves, and drawing ahead would hold that up.
             onPress={() => leaveFor(next, { reviewed: true })}
-            drawAhead={next && (() => drawAhead(next.name))}
             style={styles.next}
           />
         </>

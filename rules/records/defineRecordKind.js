@@ -13,7 +13,7 @@ import { invalid } from "../problems.js";
  * - `crossCheck(values, current, context)`: errors by field name, from rules between fields.
  * - `derive(current, values)`: what follows from a save but is not edited directly.
  * - `titleOf(values)`: tells this record from others of its kind in a case's history.
- * - `isFromProcess(newRecord)`: whether another device may add the same record, under the same id.
+ * - `isFromProcess(added, existing)`: whether another device may add the same record under the same id, or has.
  *
  * `current` is null for a new record. `context` is `{ actor, caseRecord }`. A definition may also replace any
  * function below.

@@ -24,6 +24,7 @@ export const idTaken = (kind) =>
  * first version, so that device's later edits cannot pass a colleague's unseen. Anything else is refused.
  */
 export function answerRepeat(kind, existing, added) {
-  if (!kind.isFromProcess(added) || existing?.caseId !== added.caseId) throw idTaken(kind);
+  if (!existing || existing.caseId !== added.caseId || !kind.isFromProcess(added, existing))
+    throw idTaken(kind);
   return { ...existing, version: 1 };
 }

@@ -21,7 +21,7 @@ export const taskKind = defineRecordKind({
   collection: "tasks",
   fields,
   titleOf: ({ title }) => title,
-  isFromProcess: ({ templateId }) => Boolean(templateId),
+  isFromProcess: (added, existing = added) => Boolean(added.templateId && existing.templateId),
 
   check(current, patch, context) {
     const values = plain.check(current, patch, context);

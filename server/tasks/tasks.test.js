@@ -20,7 +20,14 @@ test("F5: a task keeps the instant that it was given, until that is cleared", as
   assert.equal((await staff.put(`/tasks/${id}`, { version: 1, done: true })).dueAt, dueAt);
   const cleared = await staff.put(`/tasks/${id}`, { version: 2, dueAt: null });
   assert.deepEqual([cleared.dueAt, cleared.done], [null, true]);
-  for (const wrong of [{ dueAt: "soon" }, { title: "" }, { offsetDays: 1e9 }, { anchor: "x" }, { id }])
+  for (const wrong of [
+    { dueAt: "soon" },
+    { title: "" },
+    { offsetDays: 1e9 },
+    { anchor: "x" },
+    { id },
+    { id, templateId: "ours" },
+  ])
     assert.equal((await staff.send("POST", "/tasks", { caseId, title: "Call", ...wrong })).status, 422);
 });
 

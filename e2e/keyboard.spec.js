@@ -58,6 +58,10 @@ for (const viewport of [PHONE, DESKTOP]) {
     await press(button(page, "History"));
     await press(button(page, "Back"));
     await expect(button(page, "History")).toBeFocused();
+    await press(button(page, /^Next: /));
+    await press(tab(page, "Overview"));
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50))));
+    await expect(tab(page, "Overview")).toBeFocused();
 
     const [{ id }] = (await staff.get("/cases")).items;
     await expect

@@ -10,7 +10,8 @@ export const AheadContext = createContext(false);
 function keepFocus(frame) {
   const pressed = document.activeElement;
   const leftByKey = frame.contains(pressed) && pressed.matches("button:focus-visible");
-  return leftByKey ? () => void afterPaint().then(() => pressed.focus()) : undefined;
+  const focusIfLost = () => document.activeElement === document.body && pressed.focus();
+  return leftByKey ? () => void afterPaint().then(focusIfLost) : undefined;
 }
 
 /** Hides its children while `isCovered`, ready to be shown at once. A whole `screen` takes its size from outside. */

@@ -53,7 +53,7 @@ export function calendarDateOf(instant = Date.now()) {
 
 export const formatDate = (date) => moment.utc(date).format("MMM D, YYYY");
 
-export const formatTypedDate = (date) => moment.utc(date).format("MM/DD/YYYY");
+export const formatTypedDate = (date) => date.replace(/^(\d+)-(\d\d)-(\d\d)$/, "$2/$3/$1");
 
 export const MINUTE = 60_000;
 export const DAY = 24 * 60 * MINUTE;

@@ -1,5 +1,6 @@
 import { debtFields } from "../debts/debtFields.js";
 import { askedValues, gapsIn } from "../fields/answers.js";
+import { sharedWork } from "../sharedWork.js";
 import { countOf } from "../text.js";
 import { steps } from "./steps.js";
 import { collateralTitle } from "./totals.js";
@@ -29,7 +30,9 @@ export function stepGaps({ name, fields }, workflow) {
 const isStepComplete = (step, workflow) =>
   workflow.reviewedSteps.includes(step.name) && stepGaps(step, workflow).length === 0;
 
-export const unfinishedSteps = (workflow) => steps.filter((step) => !isStepComplete(step, workflow));
+export const unfinishedSteps = sharedWork((workflow) =>
+  steps.filter((step) => !isStepComplete(step, workflow)),
+);
 
 /** What stands between a case and its filing, as `{ words, step }`. A filed or closed case has nothing. */
 export function nextThingToDo(workflow) {

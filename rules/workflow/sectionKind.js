@@ -5,6 +5,7 @@ import { importDeedsOf } from "../intake/intakeDeeds.js";
 import { applyPatch, isEmpty, isMap, valueAt } from "../patches.js";
 import { invalid, notFound } from "../problems.js";
 import { defineRecordKind } from "../records/defineRecordKind.js";
+import { sharedWork } from "../sharedWork.js";
 import { setSsnsApart, showSsnActions, strayMaskErrors, withSsnMasks } from "./sectionSsns.js";
 import { stepNamed, steps } from "./steps.js";
 
@@ -24,10 +25,10 @@ const stepOf = ({ id }) => stepNamed(blankSection(id).section);
 // Pressing Next marks a step as reviewed.
 const marks = { reviewed: { kind: "flag", label: "Reviewed", initial: false } };
 
-const valuesOf = (record) => ({
+const valuesOf = sharedWork((record) => ({
   payload: withoutNulls(shapedValues(stepOf(record).fields, withSsnMasks(record))),
   reviewed: record.reviewed,
-});
+}));
 
 /**
  * Answers that do not apply to the case as it now is are kept, so that a change to the case loses nobody's

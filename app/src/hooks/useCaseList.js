@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { findCases } from "../../../rules/cases/caseSearch";
+import { sharedWork } from "../../../rules/sharedWork";
 import { casePageRead } from "../sync/reads/caseReads";
-import { sharedWork } from "../utils/sharedWork";
 import { useReadState, useWhileVisible } from "./useRead";
 import { useWorkspace } from "./useSession";
 import { useRecords } from "./useSynced";

@@ -1,5 +1,5 @@
+import { sharedWork } from "../../../rules/sharedWork";
 import { readWorkflow } from "../../../rules/workflow/readWorkflow";
-import { sharedWork } from "../utils/sharedWork";
 import { useOpenCase } from "./useOpenCase";
 import { useRecords } from "./useSynced";
 

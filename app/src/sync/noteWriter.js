@@ -25,9 +25,10 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     : { opened: note, text: note?.text };
   let { opened } = start;
   let noteDate = draft?.typed.date ?? date;
+  let unusedId = workspace.newId();
   let state = {
     text: start.text ?? "",
-    noteId: draft?.recordId ?? note?.id ?? workspace.newId(),
+    noteId: draft?.recordId ?? note?.id ?? unusedId,
     isSaved: !draft,
   };
   let today = { date, note };
@@ -52,7 +53,7 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     [opened, noteDate] = [record, record?.date ?? today.date];
     change({
       text: record?.text ?? "",
-      noteId: record?.id ?? workspace.newId(),
+      noteId: record?.id ?? unusedId,
       isSaved: true,
       error: undefined,
     });
@@ -89,6 +90,7 @@ export function createNoteWriter({ workspace, caseId, date, note, clock }) {
     state: () => state,
 
     type(text) {
+      if (state.noteId === unusedId) unusedId = workspace.newId();
       change({ text, isSaved: false });
       keepDraft();
       clock.clearTimeout(timer);

@@ -8,7 +8,9 @@ import { AheadContext } from "./Cover.web";
 const ROOM = { height: "100vh", width: "100%", flexShrink: 0 };
 const grew = createSignal();
 
-const isInView = (room) => !room.closest(".covered") && room.getBoundingClientRect().top < innerHeight;
+const foldFor = (room) => room.closest(".scroller")?.getBoundingClientRect().bottom ?? innerHeight;
+
+const isInView = (room) => !room.closest(".covered") && room.getBoundingClientRect().top < foldFor(room);
 
 /** Holds the place of the children to come, which keeps whatever follows them below the fold. */
 function Rest({ onInView, onPainted }) {
@@ -38,7 +40,7 @@ export default function TopFirst({ first, children }) {
     ...all.slice(0, count),
     <Rest
       key="rest"
-      onInView={() => setCount((drawn) => Math.max(drawn, count + Math.ceil(count / 2)))}
+      onInView={() => setCount((drawn) => Math.max(drawn, count + 1 + Math.floor(count / 2)))}
       onPainted={() => startTransition(() => setCount(Infinity))}
     />,
   ];

@@ -1,13 +1,13 @@
 import { memo, useDeferredValue, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { findDebts, inReviewOrder } from "../../../../rules/debts/debtLists";
+import { sharedWork } from "../../../../rules/sharedWork";
 import { stepGaps } from "../../../../rules/workflow/progress";
 import { stepNamed } from "../../../../rules/workflow/steps";
 import { sizes } from "../../constants/theme";
 import { useRowsInView } from "../../hooks/useLayout";
 import { useWorkspace } from "../../hooks/useSession";
 import { leadingTo } from "../../navigation/moves";
-import { sharedWork } from "../../utils/sharedWork";
 import EmptyState from "../common/EmptyState";
 import { Box } from "../common/primitives";
 import SearchBox from "../common/SearchBox";

@@ -7,6 +7,7 @@ import { useUser, useWorkspace } from "../../hooks/useSession";
 import { useRecords, useSynced } from "../../hooks/useSynced";
 import Panel from "../common/Panel";
 import TextLink from "../common/TextLink";
+import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";
 import ConnectionNote from "../sync/ConnectionNote";
 import EarlierNote from "./EarlierNote";
@@ -38,9 +39,11 @@ export default function MeetingNotes() {
         <TodaysNote caseId={caseId} date={today} note={todays} />
       )}
       {readOnly && isWhole && !others.length && <Words color={colors.muted}>No notes yet.</Words>}
-      {others.slice(0, shown).map((note) => (
-        <EarlierNote key={note.id} note={note} canEdit={isMine(note)} />
-      ))}
+      <TopFirst first={0}>
+        {others.slice(0, shown).map((note) => (
+          <EarlierNote key={note.id} note={note} canEdit={isMine(note)} />
+        ))}
+      </TopFirst>
       {others.length > shown && (
         <TextLink
           label={`${countOf(others.length - shown, "earlier note")}`}

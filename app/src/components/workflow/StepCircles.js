@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { unfinishedSteps } from "../../../../rules/workflow/progress";
 import { steps } from "../../../../rules/workflow/steps";
@@ -20,7 +20,7 @@ const looks = {
 
 /** The five steps, joined by lines. Each shows whether it is complete, and leads to its form. */
 export default memo(function StepCircles({ workflow, ...choice }) {
-  const unfinished = useMemo(() => unfinishedSteps(workflow), [workflow]);
+  const unfinished = unfinishedSteps(workflow);
   function standingOf(step) {
     if (!unfinished.includes(step)) return "complete";
     return workflow.reviewedSteps.includes(step.name) ? "lacking" : "ahead";

@@ -49,14 +49,14 @@ export function useFieldForm({
     else form.setError("root", { message: error.message });
   }
 
-  /** Checks the form and then runs `action` in the place of `onSubmit`. Tells whether both went well. */
-  async function submitWith(action) {
+  /** Runs `action`, shows its refusal if any, and tells whether it went well. */
+  async function attempt(action) {
     if (busy.get()) return false;
     busy.set(true);
     if (hasFailed.current) form.clearErrors();
     hasFailed.current = false;
     try {
-      await action(checkTyped(form.getValues()));
+      await action();
     } catch (failure) {
       hasFailed.current = true;
       // From now on each key checks again. A sound form is spared this, as it redraws every field.
@@ -66,6 +66,9 @@ export function useFieldForm({
     busy.set(false);
     return !hasFailed.current;
   }
+
+  /** Checks the form and then runs `action` in the place of `onSubmit`. */
+  const submitWith = (action) => attempt(() => action(checkTyped(form.getValues())));
 
   function moveOnFrom(name) {
     const lines = namesInOrder().filter(
@@ -84,6 +87,7 @@ export function useFieldForm({
     busy,
     submit: () => submitWith(onSubmit),
     submitWith,
+    attempt,
     moveOnFrom,
   };
 }

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { use, useEffect } from "react";
+import { createContext, use, useEffect } from "react";
 import { AppState } from "react-native";
 import useLatestCallback from "use-latest-callback";
 import { useWorkspace } from "./useSession";
@@ -7,9 +7,13 @@ import { useIsOnline, useSynced } from "./useSynced";
 
 const REVALIDATE_EVERY = 10_000;
 
+/** True within something that is out of sight, where no navigator says so. */
+export const PutAwayContext = createContext(false);
+
 /** Runs `work` now, on focus, on reconnect and at intervals, but only while the screen is visible. */
 export function useWhileVisible(work, key, interval = REVALIDATE_EVERY) {
   const navigation = use(NavigationContext);
+  const isPutAway = use(PutAwayContext);
   const isOnline = useIsOnline();
   // Not useEffectEvent, which React 19.2 never updates inside a memo component.
   const run = useLatestCallback(() => {
@@ -17,6 +21,7 @@ export function useWhileVisible(work, key, interval = REVALIDATE_EVERY) {
   });
 
   useEffect(() => {
+    if (isPutAway) return undefined;
     // After the first paint, which comes from the cache.
     const first = setTimeout(run, 30);
     const timer = setInterval(run, interval);
@@ -28,7 +33,7 @@ export function useWhileVisible(work, key, interval = REVALIDATE_EVERY) {
       appState.remove();
       stopListening?.();
     };
-  }, [key, interval, isOnline, navigation, run]);
+  }, [key, interval, isOnline, isPutAway, navigation, run]);
 }
 
 /** What is known of a read (see sync/reader.js). `summary` is undefined until it has been fetched once. */

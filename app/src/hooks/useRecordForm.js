@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { patchBetween, sameValue } from "../../../rules/patches";
-import { afterPaint } from "../services/afterPaint";
-import { showToast } from "../services/toast";
+import { saveAndSaySo } from "../services/saveAndSaySo";
 import { toTyped, withoutSecrets } from "../utils/typedValues";
 import { useFieldForm } from "./useFieldForm";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -40,6 +39,14 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
     drafts.remove(draftName);
   }
 
+  async function save(values) {
+    const saved = await (opened
+      ? workspace.update(kind.name, opened, changesTo(values))
+      : workspace.create(kind.name, recordId, values));
+    finish();
+    return saved;
+  }
+
   const form = useFieldForm({
     fields,
     context,
@@ -47,14 +54,7 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
     check: (values) => kind.check(opened ?? null, changesTo(values), context),
     async onSubmit(values) {
       if (isFinished.current) return;
-      const saved = await (opened
-        ? workspace.update(kind.name, opened, changesTo(values))
-        : workspace.create(kind.name, recordId, values));
-      finish();
-      showToast("Saved");
-      // "Saved" does not wait for the next screen to be drawn.
-      await afterPaint();
-      onSaved(saved);
+      onSaved(await saveAndSaySo(workspace, () => save(values)));
     },
   });
   const { getValues, reset, subscribe } = form;

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { sectionId } from "../../../rules/workflow/sectionKind";
 import { afterPaint } from "../services/afterPaint";
 import { showFailure } from "../services/questions";
+import { saveAndSaySo } from "../services/saveAndSaySo";
 import { showToast } from "../services/toast";
 import { openSectionTyping } from "../utils/sectionTyping";
 import { fromTyped } from "../utils/typedValues";
@@ -30,9 +31,8 @@ export function useSectionForm(step, workflow) {
   const hasUnsaved = () => typing.hasUnsaved(getValues());
 
   async function save(marks) {
-    await typing.save(form, marks);
+    await saveAndSaySo(workspace, () => typing.save(form, marks));
     setRestored(false);
-    showToast("Saved");
   }
 
   function isSound() {
@@ -82,8 +82,6 @@ export function useSectionForm(step, workflow) {
 
     /** Saves what there is to save, with any `marks` on the step, and tells whether it may now be left. */
     settle: async (marks) =>
-      workspace.readOnly ||
-      (!marks && !hasUnsaved()) ||
-      form.submitWith(() => save(marks)).finally(afterPaint),
+      workspace.readOnly || (!marks && !hasUnsaved()) || form.attempt(() => save(marks)),
   });
 }

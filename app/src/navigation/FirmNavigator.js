@@ -5,24 +5,24 @@ import { Platform } from "react-native";
 import CaseGate from "../components/cases/CaseGate";
 import BackgroundWork from "../components/sync/BackgroundWork";
 import ConflictWatcher from "../components/sync/ConflictWatcher";
-import { firmLinking, placeIn } from "./addresses";
+import { firmLinking, placeOf } from "./addresses";
 import MainNavigator from "./MainNavigator";
 import { navigationRef } from "./moves";
 import { containerLook, stackLook } from "./navigationLook";
-import ScreenFrame from "./ScreenFrame";
+import ScreenFrame, { aroundFrames } from "./ScreenFrame";
 import { stackScreens } from "./stackScreens";
-import WideFrame from "./WideFrame";
+import WideFrame, { InItsPane } from "./WideFrame";
 
 const Stack = createStackNavigator();
 // Detaching in a browser would throw away a covered screen's layout, which Cover keeps.
 const screenOptions = { ...stackLook, detachPreviousScreen: Platform.OS !== "web" };
 
 function aroundStack({ state, children }) {
-  const place = placeIn(state);
+  const route = state.routes[state.index];
   return (
-    <WideFrame place={place}>
-      {children}
-      <ConflictWatcher {...place} />
+    <WideFrame route={route}>
+      {aroundFrames({ state, children })}
+      <ConflictWatcher {...placeOf(route)} />
     </WideFrame>
   );
 }
@@ -32,19 +32,23 @@ const afresh = ({ route: { name, params }, children }) => (
   <Fragment key={/^(New|Edit)/.test(name) && JSON.stringify(params)}>{children}</Fragment>
 );
 
-const onItsOwn = (screen) => <ScreenFrame>{afresh(screen)}</ScreenFrame>;
-
-const inItsCase = (screen) => (
-  <ScreenFrame>
-    <CaseGate
-      key={screen.route.params.caseId}
-      caseId={screen.route.params.caseId}
-      holdsForm={screen.route.name !== "Case"}
-    >
-      {afresh(screen)}
-    </CaseGate>
+const framed = ({ route }, content) => (
+  <ScreenFrame routeKey={route.key}>
+    <InItsPane route={route}>{content}</InItsPane>
   </ScreenFrame>
 );
+
+const onItsOwn = (screen) => framed(screen, afresh(screen));
+
+function inItsCase(screen) {
+  const { name, params } = screen.route;
+  return framed(
+    screen,
+    <CaseGate key={params.caseId} caseId={params.caseId} holdsForm={name !== "Case"}>
+      {afresh(screen)}
+    </CaseGate>,
+  );
+}
 
 /** Everything that a member of a firm sees. */
 export default function FirmNavigator() {

@@ -1,26 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useLayoutEffect, useState } from "react";
-import Cover from "../components/common/Cover";
-import { ChangesContext, useChanges } from "../hooks/useSynced";
-import { createSignal, gathered } from "../sync/signal";
-import { systemClock } from "../sync/systemClock";
+import { createContext, use } from "react";
+import Coverable from "../components/common/Coverable";
+import { shownKey, useComing, useDrawnRoute } from "./showFirst";
 
-const COVERED_DELAY = 1000;
+const CurrentKeyContext = createContext();
 
-/** Keeps a covered screen out of the top one's way: it hears of changes a moment later, or when it is uncovered. */
-export default function ScreenFrame({ children }) {
-  const isOnTop = useIsFocused();
-  const onChange = useChanges();
-  const [{ emit, listen }] = useState(createSignal);
+/** The `layout` of a navigator whose screens are in ScreenFrames. */
+export const aroundFrames = ({ state, children }) => (
+  <CurrentKeyContext value={state.routes[state.index].key}>{children}</CurrentKeyContext>
+);
 
-  useLayoutEffect(() => {
-    if (isOnTop) emit();
-    return onChange(isOnTop ? emit : gathered(emit, COVERED_DELAY, systemClock));
-  }, [isOnTop, onChange, emit]);
-
-  return (
-    <Cover screen isCovered={!isOnTop}>
-      <ChangesContext value={listen}>{children}</ChangesContext>
-    </Cover>
-  );
+/** Covers a screen while its navigator shows another. */
+export default function ScreenFrame({ routeKey, children }) {
+  const currentKey = use(CurrentKeyContext);
+  const isCovered = useComing((move) => shownKey(currentKey, move) !== routeKey);
+  useDrawnRoute(routeKey);
+  return <Coverable isCovered={isCovered}>{children}</Coverable>;
 }

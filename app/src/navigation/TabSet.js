@@ -2,11 +2,13 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { memo, startTransition, useCallback, useEffect, useState } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
-import ScreenFrame from "./ScreenFrame";
+import { colors } from "../constants/theme";
+import ScreenFrame, { aroundFrames } from "./ScreenFrame";
 import TabStrip from "./TabStrip";
 
 const Tabs = createBottomTabNavigator();
-const NO_HEADER = { headerShown: false };
+// A tab that is shown first lies behind the current one, whose frame must not hide it.
+const BARE = { headerShown: false, sceneStyle: { backgroundColor: colors.clear } };
 const DRAWN = { lazy: false };
 const [FIRST_PAUSE, LATER_PAUSE] = [200, 30];
 
@@ -27,25 +29,26 @@ function DrawingAhead({ count, onCount }) {
   return null;
 }
 
-/** Bottom tabs from a table of `{ name, icon, component }`. */
-export default memo(function TabSet({ tabs, showsStrip = true }) {
+/** Bottom tabs from a table of `{ name, icon, component }`. `around` wraps each one's screen. */
+export default memo(function TabSet({ tabs, around, showsStrip = true }) {
   const insets = useSafeAreaInsets();
   const [count, setCount] = useState(0);
   const wanted = tabs.filter(({ waitsToBeOpened }) => !waitsToBeOpened);
   const inItsFrame = useCallback(
-    ({ children }) => (
+    ({ route, children }) => (
       // The strip already keeps clear of the home bar.
       <SafeAreaInsetsContext value={showsStrip && insets.bottom ? { ...insets, bottom: 0 } : insets}>
-        <ScreenFrame>{children}</ScreenFrame>
+        <ScreenFrame routeKey={route.key}>{around?.(children) ?? children}</ScreenFrame>
       </SafeAreaInsetsContext>
     ),
-    [showsStrip, insets],
+    [around, showsStrip, insets],
   );
   return (
     <>
       <Tabs.Navigator
         backBehavior="fullHistory"
-        screenOptions={NO_HEADER}
+        screenOptions={BARE}
+        layout={aroundFrames}
         tabBar={(props) => showsStrip && <TabStrip tabs={tabs} {...props} />}
         screenLayout={inItsFrame}
       >

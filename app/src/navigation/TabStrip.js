@@ -7,6 +7,8 @@ import Tappable from "../components/common/Tappable";
 import Words from "../components/common/Words";
 import { colors } from "../constants/theme";
 import { usePaneWidth } from "../hooks/useLayout";
+import { switchTab } from "./moves";
+import { shownKey, useComing } from "./showFirst";
 
 const ROOMY_TAB = 70;
 
@@ -35,16 +37,17 @@ const StripTab = memo(function StripTab({ tab: { name, icon }, isShown, isTight,
 });
 
 /** The bar at the foot of a tab navigator. */
-export default function TabStrip({ tabs, state, navigation, insets }) {
+export default function TabStrip({ tabs, state, insets }) {
   const isTight = usePaneWidth() / tabs.length < ROOMY_TAB;
-  const onChoose = useLatestCallback(navigation.navigate);
+  const onChoose = useLatestCallback((name) => switchTab(state, name));
+  const shown = useComing((move) => shownKey(state.routes[state.index].key, move));
   return (
     <Box role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
       {tabs.map((tab, place) => (
         <StripTab
           key={tab.name}
           tab={tab}
-          isShown={place === state.index}
+          isShown={state.routes[place].key === shown}
           isTight={isTight}
           onChoose={onChoose}
         />

@@ -31,12 +31,15 @@ export const firmLinking = {
   getStateFromPath: (path, config) => getStateFromPath(path, config) ?? getStateFromPath(wantedPath, config),
 };
 
-/** Where the person is: the main `tab` that the top screen belongs to, and that screen's parameters. */
-export function placeIn({ routes, index = routes.length - 1 }) {
-  const { name, params, state } = routes[index];
-  const firstPart = stackScreens.find((screen) => screen.name === name)?.path.split("/")[0];
-  const tab = firstPart
-    ? mainTabs.find(({ path }) => path === firstPart)?.name
-    : state?.routes[state.index ?? 0].name;
-  return { tab: tab ?? params?.screen ?? "Home", caseId: params?.caseId, recordId: params?.recordId };
+const tabOfScreen = new Map(
+  [...mainTabs, ...stackScreens].map(({ name, path }) => [
+    name,
+    mainTabs.find((tab) => tab.path === path.split("/")[0]).name,
+  ]),
+);
+
+/** Where a route leads: the main `tab` that its screen belongs to, and the case and record that it is about. */
+export function placeOf({ name, params, state }) {
+  const screen = name === "Main" ? (state?.routes[state.index ?? 0].name ?? params?.screen ?? "Home") : name;
+  return { tab: tabOfScreen.get(screen), caseId: params?.caseId, recordId: params?.recordId };
 }

@@ -43,7 +43,8 @@ export async function openWorkspace({
   smallestBatch,
 }) {
   const [changes, decided, accepted] = [createSignal(), createSignal(), createSignal()];
-  const redrawSoon = gathered(changes.emit, REDRAW_DELAY, clock);
+  let holds = 0;
+  const redrawSoon = gathered(() => holds || changes.emit(), REDRAW_DELAY, clock);
   function onChange(kind) {
     if (kind) views.outdate(kind);
     redrawSoon();
@@ -84,6 +85,7 @@ export async function openWorkspace({
   const sender = createSender({ outbox, connection, tabs, clock, onServerCopy, onChange, smallestBatch });
 
   function showAndSend() {
+    if (holds) return;
     changes.emit();
     sender.wake();
   }
@@ -147,6 +149,14 @@ export async function openWorkspace({
     sendNow: () => connection.check().then(sender.retryNow),
 
     onChange: changes.listen,
+    /** Neither screens nor the sender hear of a change until `work` has ended. */
+    beforeRedrawing(work) {
+      holds++;
+      return work().finally(() => {
+        holds--;
+        showAndSend();
+      });
+    },
     /** Hears the ids of records whose waiting edits a person dropped or overwrote. */
     onDecided: decided.listen,
     /** Hears `{ kind, id, caseId, record }` when the server has answered one of my edits. */

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { addDays, monthOf } from "../../../../rules/dates";
 import { eventLooks } from "../../constants/eventLooks";
 import { colors } from "../../constants/theme";
-import { useNow } from "../../hooks/useNow";
 import { useOnceIdle } from "../../hooks/useOnceIdle";
 import IconButton from "../common/IconButton";
 import OneOf from "../common/OneOf";
@@ -13,14 +12,18 @@ import Row from "../common/Row";
 import Words from "../common/Words";
 import MonthDays from "./MonthDays";
 
-/** The month of the chosen `day`, between the arrows that turn it. */
-export default function MonthGrid({ day, onChoose }) {
-  const { today } = useNow();
+const legend = Object.values(eventLooks).map((look) => <Pill key={look.label} {...look} />);
+
+/** The month of the chosen `day`, between the arrows that turn it. `dayIn(month)` is the day that a turn chooses. */
+export default function MonthGrid({ day, dayIn, onChoose, drawAhead }) {
   const shown = day.slice(0, 7);
   const around = useMemo(() => [-1, 0, 31].map((days) => addDays(`${shown}-01`, days).slice(0, 7)), [shown]);
   const [previous, , next] = around;
-  const dayIn = (month) => [day, today].find((date) => date.startsWith(month)) ?? `${month}-01`;
-  const turningTo = (month) => ({ color: colors.brand, onPress: () => onChoose(dayIn(month)) });
+  const turningTo = (month) => ({
+    color: colors.brand,
+    onPress: () => onChoose(dayIn(month)),
+    drawAhead: () => drawAhead(month),
+  });
 
   return (
     <Panel style={styles.panel}>
@@ -35,9 +38,7 @@ export default function MonthGrid({ day, onChoose }) {
         {(month) => <MonthDays day={dayIn(month)} onChoose={onChoose} />}
       </OneOf>
       <Row wrap gap={8} style={styles.legend}>
-        {Object.values(eventLooks).map((look) => (
-          <Pill key={look.label} {...look} />
-        ))}
+        {legend}
       </Row>
     </Panel>
   );

@@ -1,10 +1,13 @@
 import { memo } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes } from "../../constants/theme";
+import { useDrawnAhead } from "../../hooks/useDrawnAhead";
 import { usePaneWidth } from "../../hooks/useLayout";
+import { useNow } from "../../hooks/useNow";
 import { FLOATING_CLEARANCE } from "../common/FloatingButton";
 import { layout } from "../common/layout";
-import { Box } from "../common/primitives";
+import OneOf from "../common/OneOf";
+import { Box, Scroller } from "../common/primitives";
 import DayEvents from "./DayEvents";
 import MonthGrid from "./MonthGrid";
 
@@ -13,15 +16,20 @@ const SIDE_BY_SIDE_FROM = 920;
 export default memo(function MonthView({ day, onChoose }) {
   const sideBySide = usePaneWidth() >= SIDE_BY_SIDE_FROM;
 
+  const { today } = useNow();
+  const [ahead, drawAhead] = useDrawnAhead();
+  const dayIn = (month) => [day, today].find((date) => date.startsWith(month)) ?? `${month}-01`;
   return (
-    <ScrollView contentContainerStyle={[styles.content, sideBySide && styles.sideBySide]}>
+    <Scroller contentContainerStyle={[styles.content, sideBySide && styles.sideBySide]}>
       <Box style={sideBySide && layout.fill}>
-        <MonthGrid day={day} onChoose={onChoose} />
+        <MonthGrid day={day} dayIn={dayIn} onChoose={onChoose} drawAhead={drawAhead} />
       </Box>
       <Box role="region" aria-label="Events of the day" style={sideBySide && styles.aside}>
-        <DayEvents day={day} />
+        <OneOf shown={day.slice(0, 7)} ahead={ahead}>
+          {(month) => <DayEvents day={dayIn(month)} />}
+        </OneOf>
       </Box>
-    </ScrollView>
+    </Scroller>
   );
 });
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { caseKind } from "../../../../rules/cases/caseKind";
 import { statusesOpenTo } from "../../../../rules/cases/caseStatus";
 import { useFormValue } from "../../hooks/useFieldForm";
@@ -10,10 +11,14 @@ import CaseDateFields from "./CaseDateFields";
 import CaseNumberWarning from "./CaseNumberWarning";
 import TrusteeField from "./TrusteeField";
 
-export default function CaseForm({ record, title, submitLabel, onSaved }) {
-  const form = useRecordForm({ kind: caseKind, record, onSaved });
+const StatusField = memo(function StatusField({ form }) {
   const allowed = statusesOpenTo(useUser(), form.opened ?? null);
   const statuses = caseKind.fields.status.options.filter(({ value }) => allowed.includes(value));
+  return <Field form={form} name="status" options={statuses} />;
+});
+
+export default function CaseForm({ record, title, submitLabel, onSaved }) {
+  const form = useRecordForm({ kind: caseKind, record, onSaved });
   const offersJoint = useFormValue(form, ({ debtorKind, joint }) => debtorKind !== "company" || joint);
 
   return (
@@ -36,7 +41,7 @@ export default function CaseForm({ record, title, submitLabel, onSaved }) {
           autoCapitalize="none"
           keyboardType="numbers-and-punctuation"
         />
-        <Field form={form} name="status" options={statuses} />
+        <StatusField form={form} />
       </FieldPair>
       <CaseNumberWarning form={form} />
       <CaseDateFields form={form} />

@@ -17,7 +17,7 @@ export default function CaseGate({ caseId, holdsForm, children }) {
   const state = useRead(dashboardRead(caseId));
   const current = useRecord("case", caseId);
   const lastSeen = useLastSeen(current);
-  // A form is not redrawn ahead of its own "Saved".
+  // A form that has saved is not redrawn on its way out.
   const behindForm = useDeferredValue(lastSeen) ?? lastSeen;
   // What is typed in a form can still be saved once the case is deleted, and copied from Unsent changes.
   const record = holdsForm ? behindForm : current;
@@ -30,7 +30,8 @@ export default function CaseGate({ caseId, holdsForm, children }) {
     if (isSending) return () => void workspace.refresh(dashboardRead(caseId), { afresh: true });
   }, [workspace, caseId, isSending]);
 
-  if (record) return <OpenCaseContext value={record}>{children}</OpenCaseContext>;
+  // Each tab follows the case for itself (see CaseNavigator).
+  if (record) return holdsForm ? <OpenCaseContext value={record}>{children}</OpenCaseContext> : children;
   return (
     <Page bar={<TopBar title="Case" exit="back" />}>
       {state.error?.status === 404 ? (

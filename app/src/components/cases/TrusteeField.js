@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { filterByWords } from "../../../../rules/search";
 import { useFormValue } from "../../hooks/useFieldForm";
 import { useRead } from "../../hooks/useRead";
@@ -9,7 +10,7 @@ import Suggestions from "../forms/Suggestions";
 const MOST_SUGGESTIONS = 4;
 
 /** Suggests the trustees that the firm has had in the chosen district. */
-export default function TrusteeField({ form }) {
+export default memo(function TrusteeField({ form }) {
   const [district, typed] = useFormValue(form, (values) => [values.district, values.trustee ?? ""]);
   const { summary } = useRead(trusteesRead);
   const inDistrict = (items) => items.filter((item) => item.district === district);
@@ -23,4 +24,4 @@ export default function TrusteeField({ form }) {
       <Suggestions labels={labels} onPick={(name) => form.setValue("trustee", name, { shouldDirty: true })} />
     </Field>
   );
-}
+});

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { colors, sizes } from "../../constants/theme";
 import Tappable from "./Tappable";
 import Words from "./Words";
 
 /** Underlined tabs over a list. `options` are `{ value, label }`. */
-export default function FilterTabs({ label, options, value, onChange }) {
+export default memo(function FilterTabs({ label, options, value, onChange }) {
   return (
     <ScrollView
       horizontal
@@ -36,7 +37,7 @@ export default function FilterTabs({ label, options, value, onChange }) {
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

@@ -1,17 +1,17 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
 import { FLOATING_CLEARANCE } from "./FloatingButton";
-import { Box } from "./primitives";
+import { Box, ClearOfKeyboard, Scroller } from "./primitives";
 import Row from "./Row";
 
 /** The frame of every screen: a `bar` above a PageBody, clear of the keyboard. */
 export default function Page({ bar, ...body }) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <ClearOfKeyboard style={styles.page}>
       {bar}
       <PageBody {...body} />
-    </KeyboardAvoidingView>
+    </ClearOfKeyboard>
   );
 }
 
@@ -28,13 +28,9 @@ export function PageBody({ footer, floating, narrow = false, scrolls = true, scr
     <>
       <Box style={styles.body}>
         {scrolls ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, width, { paddingBottom }]}
-          >
+          <Scroller ref={scrollRef} contentContainerStyle={[styles.content, width, { paddingBottom }]}>
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           children
         )}

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, shadows, sizes } from "../../constants/theme";
 import { toastStore } from "../../services/toast";
 import { useStore } from "../../utils/store";
+import { Box } from "./primitives";
 import Words from "./Words";
 
 const SHOWN_FOR = 2200;
@@ -16,15 +17,15 @@ export default function ToastHost() {
   }, [toast]);
 
   return (
-    <View role="status" style={styles.host}>
+    <Box role="status" style={styles.host}>
       {toast && (
-        <View style={styles.toast}>
+        <Box style={styles.toast}>
           <Words size="small" weight="semibold" color={colors.surface}>
             {toast.message}
           </Words>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, sizes } from "../../constants/theme";
@@ -14,17 +15,18 @@ import Words from "./Words";
 
 const exits = { back: { label: "Back", icon: "chevron-back" }, close: { label: "Close", icon: "close" } };
 
+const Exit = ({ way }) => (
+  <IconButton {...exits[way]} size={24} color={colors.surface} onPress={useGoBack()} />
+);
+
 /** The blue bar, with the sync status. `exit` is "back" or "close"; `action` is `{ label, icon, onPress }`. */
-export default function TopBar({ title, exit, action, showsSync = true }) {
+export default memo(function TopBar({ title, exit, action, showsSync = true }) {
   const isWide = useIsWide();
-  const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
   return (
     <Box>
       <Row gap={4} style={[styles.bar, isWide && styles.wideBar, { borderTopWidth: top }]}>
-        <Row style={!isWide && styles.side}>
-          {exit && <IconButton {...exits[exit]} size={24} color={colors.surface} onPress={goBack} />}
-        </Row>
+        <Row style={!isWide && styles.side}>{exit && <Exit way={exit} />}</Row>
         <Words
           role="heading"
           aria-level={1}
@@ -54,7 +56,7 @@ export default function TopBar({ title, exit, action, showsSync = true }) {
       {showsSync && <SyncBanner />}
     </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 6, backgroundColor: colors.brand, borderColor: colors.brand },

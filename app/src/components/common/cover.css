@@ -34,7 +34,7 @@
 }
 
 /* The stack gives a preloaded screen no layout, which is half of the work to be done ahead. */
-[style="display: none;"]:has(.screen.ahead) {
+[style="display: none;"]:has(.screen) {
   display: flex !important;
 }
 

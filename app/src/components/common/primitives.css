@@ -19,7 +19,24 @@
   text-align: start;
 }
 
-:where(input) {
+:where(.scroller) {
+  position: relative;
+  flex: 1 1 auto;
+  overflow: hidden auto;
+}
+
+.line {
+  flex: 1;
+  align-self: stretch;
+  min-width: 0;
+}
+
+/* Contained and not a flex item, so that a key lays out nothing around it. */
+.line > input {
+  display: block;
+  width: 100%;
+  height: 100%;
+  contain: size layout;
   text-overflow: ellipsis;
 }
 

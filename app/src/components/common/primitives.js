@@ -1,10 +1,16 @@
 import { Ionicons } from "@react-native-vector-icons/ionicons/static";
-import { Pressable, StyleSheet, Text } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, TextInput } from "react-native";
 
 // What the kit is made of. A Box is a View that only lays out: it cannot be measured, and an absolutely placed
 // child needs a View or Panel around it.
 
 export { View as Box } from "react-native";
+
+export const ClearOfKeyboard = (props) => <KeyboardAvoidingView behavior="padding" {...props} />;
+
+export const Scroller = (props) => <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+
+export const drawInput = (props) => <TextInput {...props} />;
 
 export const drawText = (props) => <Text {...props} />;
 

@@ -1,5 +1,13 @@
 import glyphs from "@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json";
-import { Text as FullText, Pressable, StyleSheet, unstable_createElement, View } from "react-native-web";
+import {
+  Text as FullText,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  unstable_createElement,
+  View,
+} from "react-native-web";
 import { remembered } from "../../../../rules/calendar/remembered";
 import { afterPress } from "../../services/afterPress.web";
 import "./primitives.css";
@@ -41,6 +49,28 @@ export const Box = ({ ref, style, accessible, ...rest }) =>
     <div ref={ref} {...look("box", style)} {...rest} />
   ) : (
     <View ref={ref} style={style} {...rest} />
+  );
+
+// The page itself shrinks for a browser's keyboard (see index.html).
+export const ClearOfKeyboard = Box;
+
+export function Scroller(props) {
+  const { ref, style, contentContainerStyle, children, ...rest } = props;
+  if (ref || !isPlain(rest)) return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+  return (
+    <div {...look("box scroller", style)} {...rest}>
+      <div {...look("box", contentContainerStyle)}>{children}</div>
+    </div>
+  );
+}
+
+export const drawInput = (props) =>
+  props.multiline ? (
+    <TextInput {...props} />
+  ) : (
+    <div className="line">
+      <TextInput {...props} />
+    </div>
   );
 
 export function drawText(props) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, typefaces } from "../../constants/theme";
-import { Box } from "../common/primitives";
+import { Box, drawInput } from "../common/primitives";
 import { controlStyles } from "./controlStyles";
 
 export default function TextBox({
@@ -29,15 +29,15 @@ export default function TextBox({
       ]}
     >
       {leading}
-      <TextInput
-        aria-invalid={isWrong}
-        autoComplete="off"
-        placeholderTextColor={colors.muted}
-        onFocus={noting(true, onFocus)}
-        onBlur={noting(false, onBlur)}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
-        {...rest}
-      />
+      {drawInput({
+        "aria-invalid": isWrong,
+        autoComplete: "off",
+        placeholderTextColor: colors.muted,
+        onFocus: noting(true, onFocus),
+        onBlur: noting(false, onBlur),
+        style: [styles.input, rest.multiline && styles.multiline, style],
+        ...rest,
+      })}
       {trailing}
     </Box>
   );

@@ -11,7 +11,7 @@ import FormFailure from "../forms/FormFailure";
 import StepFields from "./StepFields";
 
 /** One step of the workflow, over its Back and Next. Any way out of it saves it first. */
-export default memo(function StepPage({ ref, step, workflow, drawAhead }) {
+export default memo(function StepPage({ ref, step, workflow, showStep, drawAhead }) {
   const navigation = useNavigation();
   const form = useSectionForm(step, workflow);
   const place = steps.indexOf(step);
@@ -20,7 +20,7 @@ export default memo(function StepPage({ ref, step, workflow, drawAhead }) {
 
   const leaveFor = useLatestCallback(async (target, marks) => {
     if (!(await form.settle(marks))) return;
-    if (target) navigation.setParams({ step: target.name });
+    if (target) showStep(target.name);
     else navigation.navigate("Overview");
   });
   useImperativeHandle(ref, () => ({ leaveFor }));

@@ -10,6 +10,8 @@ import Page from "../../components/common/Page";
 import TopBar from "../../components/common/TopBar";
 import { useOnceIdle } from "../../hooks/useOnceIdle";
 import { useWorkspace } from "../../hooks/useSession";
+import { useShownParam } from "../../hooks/useShownParam";
+import { useSteady } from "../../hooks/useSteady";
 import { leadingToNewEvent } from "../../navigation/eventMoves";
 
 const views = [
@@ -18,22 +20,24 @@ const views = [
 ];
 const viewNames = views.map(({ value }) => value);
 
-export default function CalendarScreen({ navigation, route }) {
+export default function CalendarScreen() {
   const { readOnly } = useWorkspace();
   const [day, setDay] = useState(calendarDateOf);
-  const isList = route.params?.view === "upcoming";
+  const [wanted, show] = useShownParam("view");
+  const isList = wanted === "upcoming";
   const shown = isList ? "upcoming" : "month";
-  const show = (view) => navigation.setParams({ view });
 
   function showToday() {
     setDay(calendarDateOf());
     show("month");
   }
 
+  const today = useSteady({ label: "Today", icon: "today-outline", onPress: showToday });
+
   return (
     <Page
       scrolls={false}
-      bar={<TopBar title="Calendar" action={{ label: "Today", icon: "today-outline", onPress: showToday }} />}
+      bar={<TopBar title="Calendar" action={today} />}
       floating={
         !readOnly && (
           <FloatingButton label="New event" {...leadingToNewEvent(isList ? undefined : { date: day })} />

@@ -6,26 +6,25 @@ import CasePage from "../../components/cases/CasePage";
 import OneOf from "../../components/common/OneOf";
 import StepCircles from "../../components/workflow/StepCircles";
 import StepPage from "../../components/workflow/StepPage";
+import { useDrawnAhead } from "../../hooks/useDrawnAhead";
 import { useCaseDashboard } from "../../hooks/useOpenCase";
+import { useShownParam } from "../../hooks/useShownParam";
 import { useWorkflow } from "../../hooks/useWorkflow";
 
-/** A save redraws every field of the step, and "Saved" does not wait for that. */
+/** A save redraws every field of the step, and the next step does not wait for that. */
 function Step({ workflow, ...page }) {
   return <StepPage workflow={useDeferredValue(workflow)} {...page} />;
 }
 
 /** Shows the step in the address or, without one, the one last shown: at first, the first that is unfinished. */
-function ShownStep({ wanted }) {
+function ShownStep() {
+  const [wanted, showStep] = useShownParam("step");
   const workflow = useWorkflow();
   const [lastShown, setLastShown] = useState();
-  const step = wanted ?? lastShown ?? unfinishedSteps(workflow)[0] ?? steps[0];
+  const step = stepNamed(wanted) ?? lastShown ?? unfinishedSteps(workflow)[0] ?? steps[0];
   if (useIsFocused() && step !== lastShown) setLastShown(step);
 
-  const [ahead, setAhead] = useState([]);
-  const drawAhead = useCallback((name) => {
-    setAhead([name]);
-    return () => setAhead((names) => names.filter((other) => other !== name));
-  }, []);
+  const [ahead, drawAhead] = useDrawnAhead();
   const page = useRef();
   const choose = useCallback((target) => page.current.leaveFor(target), []);
   return (
@@ -39,6 +38,7 @@ function ShownStep({ wanted }) {
             ref={name === step.name ? page : undefined}
             step={stepNamed(name)}
             workflow={workflow}
+            showStep={showStep}
             drawAhead={drawAhead}
           />
         )}
@@ -47,6 +47,6 @@ function ShownStep({ wanted }) {
   );
 }
 
-export default function WorkflowScreen({ route }) {
-  return useCaseDashboard().isWhole ? <ShownStep wanted={stepNamed(route.params?.step)} /> : <CasePage />;
+export default function WorkflowScreen() {
+  return useCaseDashboard().isWhole ? <ShownStep /> : <CasePage />;
 }

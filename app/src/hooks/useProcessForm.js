@@ -12,6 +12,8 @@ import { useGoBack } from "./useGoBack";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useWorkspace } from "./useSession";
 
+const NO_CONTEXT = {};
+
 const { fields } = processKind;
 
 const askAboutConflict = ({ updatedByName, updatedAt }) =>
@@ -68,7 +70,7 @@ export function useProcessForm(process, onReload) {
     leave("Process deleted");
   }
 
-  const form = useFieldForm({ fields, values: process, context: {}, onSubmit });
+  const form = useFieldForm({ fields, values: process, context: NO_CONTEXT, onSubmit });
   useLeaveGuard({
     hasUnsaved: () => !isSettled.current && !sameValue(form.getValues(), toTyped(fields, process)),
     onDiscard: () => (isSettled.current = true),

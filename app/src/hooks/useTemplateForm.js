@@ -10,6 +10,7 @@ import { whenInSentence } from "../utils/when";
 import { useFieldForm } from "./useFieldForm";
 import { useFirmCall } from "./useFirmCall";
 import { useLeaveGuard } from "./useLeaveGuard";
+import { useSteady } from "./useSteady";
 
 const listsOf = ({ parts, checks, requiredDocuments }) => ({ parts, checks, requiredDocuments });
 
@@ -59,5 +60,5 @@ export function useTemplateForm(template) {
   });
 
   const change = (changes) => setLists({ ...lists, ...changes });
-  return { form, lists, change, leave, path, version: opened.version };
+  return { form: useSteady(form), lists, change, leave, path, version: opened.version };
 }

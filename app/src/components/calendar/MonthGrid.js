@@ -1,9 +1,7 @@
-import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { addDays, monthOf } from "../../../../rules/dates";
+import { monthOf } from "../../../../rules/dates";
 import { eventLooks } from "../../constants/eventLooks";
 import { colors } from "../../constants/theme";
-import { useOnceIdle } from "../../hooks/useOnceIdle";
 import IconButton from "../common/IconButton";
 import OneOf from "../common/OneOf";
 import Panel from "../common/Panel";
@@ -15,15 +13,8 @@ import MonthDays from "./MonthDays";
 const legend = Object.values(eventLooks).map((look) => <Pill key={look.label} {...look} />);
 
 /** The month of the chosen `day`, between the arrows that turn it. `dayIn(month)` is the day that a turn chooses. */
-export default function MonthGrid({ day, dayIn, onChoose, drawAhead }) {
-  const shown = day.slice(0, 7);
-  const around = useMemo(() => [-1, 0, 31].map((days) => addDays(`${shown}-01`, days).slice(0, 7)), [shown]);
-  const [previous, , next] = around;
-  const turningTo = (month) => ({
-    color: colors.brand,
-    onPress: () => onChoose(dayIn(month)),
-    drawAhead: () => drawAhead(month),
-  });
+export default function MonthGrid({ day, around: [previous, shown, next], ahead, dayIn, onChoose }) {
+  const turningTo = (month) => ({ color: colors.brand, onPress: () => onChoose(dayIn(month)) });
 
   return (
     <Panel style={styles.panel}>
@@ -34,7 +25,7 @@ export default function MonthGrid({ day, dayIn, onChoose, drawAhead }) {
         </Words>
         <IconButton label="Next month" icon="chevron-forward" {...turningTo(next)} />
       </Row>
-      <OneOf shown={shown} ahead={useOnceIdle(around) ?? []}>
+      <OneOf shown={shown} ahead={ahead}>
         {(month) => <MonthDays day={dayIn(month)} onChoose={onChoose} />}
       </OneOf>
       <Row wrap gap={8} style={styles.legend}>

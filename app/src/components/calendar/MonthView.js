@@ -1,9 +1,11 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet } from "react-native";
+import { addDays } from "../../../../rules/dates";
 import { sizes } from "../../constants/theme";
-import { useDrawnAhead } from "../../hooks/useDrawnAhead";
 import { usePaneWidth } from "../../hooks/useLayout";
 import { useNow } from "../../hooks/useNow";
+import { useOnceIdle } from "../../hooks/useOnceIdle";
+import { PutAwayContext } from "../../hooks/useRead";
 import { FLOATING_CLEARANCE } from "../common/FloatingButton";
 import { layout } from "../common/layout";
 import OneOf from "../common/OneOf";
@@ -17,16 +19,22 @@ export default memo(function MonthView({ day, onChoose }) {
   const sideBySide = usePaneWidth() >= SIDE_BY_SIDE_FROM;
 
   const { today } = useNow();
-  const [ahead, drawAhead] = useDrawnAhead();
+  const shown = day.slice(0, 7);
+  const around = useMemo(() => [-1, 0, 31].map((days) => addDays(`${shown}-01`, days).slice(0, 7)), [shown]);
+  const ahead = useOnceIdle(around) ?? [];
   const dayIn = (month) => [day, today].find((date) => date.startsWith(month)) ?? `${month}-01`;
   return (
     <Scroller contentContainerStyle={[styles.content, sideBySide && styles.sideBySide]}>
       <Box style={sideBySide && layout.fill}>
-        <MonthGrid day={day} dayIn={dayIn} onChoose={onChoose} drawAhead={drawAhead} />
+        <MonthGrid day={day} around={around} ahead={ahead} dayIn={dayIn} onChoose={onChoose} />
       </Box>
       <Box role="region" aria-label="Events of the day" style={sideBySide && styles.aside}>
-        <OneOf shown={day.slice(0, 7)} ahead={ahead}>
-          {(month) => <DayEvents day={dayIn(month)} />}
+        <OneOf shown={shown} ahead={ahead}>
+          {(month) => (
+            <PutAwayContext value={month !== shown}>
+              <DayEvents day={dayIn(month)} />
+            </PutAwayContext>
+          )}
         </OneOf>
       </Box>
     </Scroller>

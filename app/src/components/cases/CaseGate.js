@@ -1,4 +1,5 @@
 import { useDeferredValue, useEffect } from "react";
+import { sharedWork } from "../../../../rules/sharedWork";
 import { useLastSeen } from "../../hooks/useLastSeen";
 import { OpenCaseContext } from "../../hooks/useOpenCase";
 import { useRead } from "../../hooks/useRead";
@@ -11,6 +12,10 @@ import Page from "../common/Page";
 import TopBar from "../common/TopBar";
 import NotLoaded from "../sync/NotLoaded";
 
+const casesSending = sharedWork(
+  (entries) => new Set(entries.filter(({ refusal }) => !refusal).map(({ caseId }) => caseId)),
+);
+
 /** Keeps a case fresh and shows its screens once it is on the device. They get it from useOpenCase. */
 export default function CaseGate({ caseId, holdsForm, children }) {
   const workspace = useWorkspace();
@@ -21,9 +26,7 @@ export default function CaseGate({ caseId, holdsForm, children }) {
   const behindForm = useDeferredValue(lastSeen) ?? lastSeen;
   // What is typed in a form can still be saved once the case is deleted, and copied from Unsent changes.
   const record = holdsForm ? behindForm : current;
-  const isSending = useSynced(({ outbox }) =>
-    outbox.entries().some((entry) => entry.caseId === caseId && !entry.refusal),
-  );
+  const isSending = useSynced(({ outbox }) => casesSending(outbox.entries()).has(caseId));
 
   // My edits can move the status and add to the history, so fetch those as soon as the last one has gone.
   useEffect(() => {

@@ -3,8 +3,13 @@ import { flushSync } from "react-dom";
 import { afterPaint } from "../../services/afterPaint";
 import "./cover.css";
 
-/** True within something that is drawn ahead, and has not been shown yet. */
-export const AheadContext = createContext(false);
+/** Resolves when what is drawn here is first shown. A promise, so that showing it redraws nothing within. */
+export const ShownContext = createContext(Promise.resolve());
+
+function pending() {
+  let resolve;
+  return [new Promise((settle) => (resolve = settle)), resolve];
+}
 
 /** Someone who left a screen by keyboard comes back to the button that they pressed. */
 function keepFocus(frame) {
@@ -17,8 +22,8 @@ function keepFocus(frame) {
 /** Hides its children while `isCovered`, ready to be shown at once. A whole `screen` takes its size from outside. */
 export default function Cover({ isCovered, screen = false, children }) {
   const frame = useRef();
-  const [isAhead, setAhead] = useState(isCovered);
-  if (isAhead && !isCovered) setAhead(false);
+  const outerShown = use(ShownContext);
+  const [[shown, resolveShown]] = useState(pending);
   const [isLaidOut, setLaidOut] = useState(!isCovered);
   useLayoutEffect(() => {
     if (isLaidOut) return;
@@ -28,14 +33,15 @@ export default function Cover({ isCovered, screen = false, children }) {
       flushSync(() => setLaidOut(true));
     });
   }, [isLaidOut]);
-  useLayoutEffect(() => (isCovered ? keepFocus(frame.current) : undefined), [isCovered]);
+  useLayoutEffect(
+    () => (isCovered ? keepFocus(frame.current) : resolveShown(outerShown)),
+    [isCovered, outerShown, resolveShown],
+  );
 
-  const content = <AheadContext value={use(AheadContext) || isAhead}>{children}</AheadContext>;
+  const hiding = isLaidOut ? "covered" : "ahead";
+  const content = <ShownContext value={shown}>{children}</ShownContext>;
   return (
-    <div
-      ref={frame}
-      className={`${screen ? "screen" : "part"} ${isAhead ? "ahead" : ""} ${isCovered && isLaidOut ? "covered" : ""}`}
-    >
+    <div ref={frame} className={`${screen ? "screen" : "part"} ${isCovered ? hiding : ""}`}>
       {screen ? <div className="screen-content">{content}</div> : content}
     </div>
   );

@@ -1,9 +1,12 @@
+import { useDeferredValue } from "react";
 import Cover from "./Cover";
 
 export default function OneOf({ shown, ahead, children: draw }) {
+  // Taking the last one down can wait for the paint.
+  const last = useDeferredValue(shown);
   return (
     <div className="one-of">
-      {[...new Set([shown, ...ahead])].sort().map((name) => (
+      {[...new Set([shown, last, ...ahead])].sort().map((name) => (
         <Cover key={name} isCovered={name !== shown}>
           {draw(name)}
         </Cover>

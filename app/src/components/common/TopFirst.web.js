@@ -1,7 +1,7 @@
 import { Children, startTransition, use, useLayoutEffect, useRef, useState } from "react";
 import { afterPaint } from "../../services/afterPaint";
 import { createSignal } from "../../sync/signal";
-import { AheadContext } from "./Cover.web";
+import { ShownContext } from "./Cover.web";
 
 // A browser can measure before it paints, so here children are added until they reach the fold.
 
@@ -15,13 +15,13 @@ const isInView = (room) => !room.closest(".covered") && room.getBoundingClientRe
 /** Holds the place of the children to come, which keeps whatever follows them below the fold. */
 function Rest({ onInView, onPainted }) {
   const room = useRef();
-  const isAhead = use(AheadContext);
+  const shown = use(ShownContext);
   useLayoutEffect(() => {
     const look = () => isInView(room.current) && onInView();
     look();
     return grew.listen(look);
   }, [onInView]);
-  useLayoutEffect(() => void (isAhead || afterPaint().then(onPainted)));
+  useLayoutEffect(() => void shown.then(afterPaint).then(onPainted));
   return <div ref={room} style={ROOM} />;
 }
 

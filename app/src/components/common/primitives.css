@@ -41,8 +41,6 @@
 }
 
 :where(.press-target) {
-  position: relative;
-  z-index: 0;
   margin: 0;
   padding: 0;
   appearance: none;
@@ -73,6 +71,7 @@
 
 :where(.one-line) {
   white-space: nowrap;
+  overflow-y: visible;
 }
 
 :where(.few-lines) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { debtParts } from "../../../../rules/debts/debtFields";
 import { debtKind } from "../../../../rules/debts/debtKind";
 import { formatMoney } from "../../../../rules/money";
@@ -21,6 +21,23 @@ const collateralOptions = (workflow) => [
   { value: "", label: "Not listed in Assets" },
 ];
 
+const DebtFields = memo(function DebtFields({ form, workflow }) {
+  const controlProps = {
+    creditorName: { children: <CreditorSuggestions form={form} /> },
+    collateralId: { options: collateralOptions(workflow) },
+  };
+  return <FieldParts form={{ ...form, propsFor: (name) => controlProps[name] }} parts={debtParts} />;
+});
+
+/** Not autoFocus, which a form that is drawn ahead would miss. */
+function FocusOnName({ form: { shownFields } }) {
+  const isShown = useIsFocused();
+  useEffect(() => {
+    if (isShown) shownFields.get("creditorName").control.focus();
+  }, [isShown, shownFields]);
+  return null;
+}
+
 /** Edits a `debt`, or makes a new one. With `onAnother` it also offers to save and stay for the next. */
 export default function DebtForm({ debt, title, onAnother }) {
   const workflow = useWorkflow();
@@ -33,24 +50,12 @@ export default function DebtForm({ debt, title, onAnother }) {
     onSaved: () => (wantsAnother.current ? onAnother() : goBack()),
   });
 
-  // Not autoFocus, which a form that is drawn ahead would miss.
-  const awaitsName = useIsFocused() && !debt;
-  const { shownFields } = form;
-  useEffect(() => {
-    if (awaitsName) shownFields.get("creditorName").control.focus();
-  }, [awaitsName, shownFields]);
-
   async function saveAndStay() {
     if (wantsAnother.current) return;
     wantsAnother.current = true;
     await form.submit();
     wantsAnother.current = false;
   }
-
-  const controlProps = {
-    creditorName: { children: <CreditorSuggestions form={form} /> },
-    collateralId: { options: collateralOptions(workflow) },
-  };
 
   return (
     <FormPage
@@ -60,7 +65,8 @@ export default function DebtForm({ debt, title, onAnother }) {
       disabled={form.readOnly}
       otherAction={onAnother && { label: "Save, add another", onPress: saveAndStay }}
     >
-      <FieldParts form={{ ...form, propsFor: (name) => controlProps[name] }} parts={debtParts} />
+      <DebtFields form={form} workflow={workflow} />
+      {!debt && <FocusOnName form={form} />}
       {debt && !form.readOnly && <DeleteRecordLink form={form} kind={debtKind} onDeleted={goBack} />}
     </FormPage>
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { formatCount } from "../../../../rules/text";
 import RowPanel from "../common/RowPanel";
 import TextLink from "../common/TextLink";
@@ -7,7 +7,7 @@ import EventRow from "./EventRow";
 const MORE_AT_ONCE = 50;
 
 /** A card of the `first` few events, which opens to the rest. Other props go to each EventRow. */
-export default function EventRows({ events, first = 10, ...row }) {
+export default memo(function EventRows({ events, first = 10, ...row }) {
   const [count, setCount] = useState(first);
   return (
     <RowPanel>
@@ -22,4 +22,4 @@ export default function EventRows({ events, first = 10, ...row }) {
       )}
     </RowPanel>
   );
-}
+});

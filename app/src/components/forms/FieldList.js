@@ -48,7 +48,7 @@ export default function FieldList({ form, names, within, title }) {
   const fields = fieldsWithin(form, within);
   return (
     <Box style={styles.list}>
-      <TopFirst first={6}>
+      <TopFirst first={7}>
         {names.map((key) => {
           const field = fields[key];
           const name = within ? `${within}.${key}` : key;

@@ -4,6 +4,7 @@ import { processKind, taskOfRow } from "../../../../rules/tasks/processKind";
 import { colors } from "../../constants/theme";
 import { useFormValue } from "../../hooks/useFieldForm";
 import { useProcessForm } from "../../hooks/useProcessForm";
+import { useSteady } from "../../hooks/useSteady";
 import { useIsOnline } from "../../hooks/useSynced";
 import { showFailure } from "../../services/questions";
 import { dotted } from "../../utils/when";
@@ -37,7 +38,7 @@ function rowLook(name, row) {
 
 export default function ProcessForm({ title, process, onReload }) {
   const { form: plainForm, remove } = useProcessForm(process, onReload);
-  const form = { ...plainForm, propsFor, rowLook };
+  const form = useSteady({ ...plainForm, propsFor, rowLook });
   const chapter = useFormValue(form, (values) => values.chapter);
   const disabled = !useIsOnline();
   const defaultHint = chapter

@@ -4,6 +4,7 @@ import { useIsOnline } from "../../hooks/useSynced";
 import { useTemplateForm } from "../../hooks/useTemplateForm";
 import TrusteeField from "../cases/TrusteeField";
 import Section from "../common/Section";
+import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";
 import Field from "../forms/Field";
 import FieldPair from "../forms/FieldPair";
@@ -39,9 +40,11 @@ export default function TemplateForm({ template, files }) {
         <Field form={form} {...DISTRICT} />
         <TrusteeField form={form} />
       </Section>
-      <TemplateParts parts={lists.parts} files={files} onChange={(parts) => change({ parts })} />
-      <TemplateRequirements lists={lists} onChange={change} />
-      {template.id && <DeleteFromLibrary noun="template" path={path} version={version} onDeleted={leave} />}
+      <TopFirst first={1}>
+        <TemplateParts parts={lists.parts} files={files} onChange={(parts) => change({ parts })} />
+        <TemplateRequirements lists={lists} onChange={change} />
+        {template.id && <DeleteFromLibrary noun="template" path={path} version={version} onDeleted={leave} />}
+      </TopFirst>
     </FormPage>
   );
 }

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: 6,
   },
-  step: { flex: 1, alignItems: "center", gap: 5, paddingTop: 10, paddingBottom: 8 },
+  step: { position: "relative", flex: 1, alignItems: "center", gap: 5, paddingTop: 10, paddingBottom: 8 },
   circle: {
     width: CIRCLE,
     height: CIRCLE,

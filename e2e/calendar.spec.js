@@ -230,3 +230,27 @@ test("entering a case's dates warns of an odd 341 date and puts its deadlines on
   await button(page, "Save changes").click();
   await expect(button(page, /^Feb 8 341 meeting of creditors Court · 10:30 AM/)).toBeVisible();
 });
+
+test("dates entered with no signal show their deadlines as waiting, on the days that the server then sets", async ({
+  firm,
+  inJanuary,
+}) => {
+  const { id } = await firm.staff.post(
+    "/cases",
+    aCase({ caseNumber: "27-00408", petitionDate: "2027-01-04" }),
+  );
+  const page = await inJanuary(`/cases/${id}`);
+  await expect(heading(page, "Coming up")).toBeVisible();
+  await goOffline(page);
+  await button(page, "Edit").click();
+  await fill(page, { "Petition date": "1/6/27", "First 341 meeting date": "2/8/27" });
+  await button(page, "Save changes").click();
+  await tab(page, "Events").click();
+  const rows = [/Jan20Schedules/, /Feb1Tax return to trustee/, /Feb8341 meeting/];
+  const waitingRows = shown(page, "Waiting").locator("../..");
+  for (const hasText of rows) await expect(waitingRows.filter({ hasText })).toHaveCount(1);
+
+  await goOnline(page);
+  await expect(waitingRows).toHaveCount(0);
+  for (const hasText of rows) await expect(page.getByRole("button").filter({ hasText })).toHaveCount(1);
+});

@@ -14,17 +14,21 @@ import Pill from "../common/Pill";
 import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
-import WaitingPill from "../sync/WaitingPill";
+import WaitingPill, { waitingPill } from "../sync/WaitingPill";
 import DateTile from "./DateTile";
 
-/** An event beside its date or, `underItsDay`, beside its type's icon. One that `explains` shows how it was counted. */
+/**
+ * An event beside its date or, `underItsDay`, beside its type's icon. One that `explains` shows how it was counted.
+ * One with no id is not on the calendar yet.
+ */
 export default memo(function EventRow({ event, underItsDay = false, explains = false }) {
   const now = useNow();
   const openCaseId = useOpenCase()?.id;
   const debtorName = useDebtorName(event);
   const tone = toneOfEvent(event, now);
+  const Frame = event.id ? Tappable : Box;
   return (
-    <Tappable {...leadingToEvent(event.id, openCaseId)} style={styles.row}>
+    <Frame {...(event.id && leadingToEvent(event.id, openCaseId))} style={styles.row}>
       {underItsDay ? (
         <IconTile icon={eventLooks[event.type].icon} tone={tone} />
       ) : (
@@ -48,8 +52,8 @@ export default memo(function EventRow({ event, underItsDay = false, explains = f
           </Box>
         )}
       </Box>
-      <WaitingPill kind="event" id={event.id} />
-    </Tappable>
+      {event.id ? <WaitingPill kind="event" id={event.id} /> : waitingPill}
+    </Frame>
   );
 });
 

@@ -12,7 +12,7 @@ export default memo(function EventRows({ events, first = 10, ...row }) {
   return (
     <RowPanel>
       {events.slice(0, count).map((event) => (
-        <EventRow key={event.id} event={event} {...row} />
+        <EventRow key={event.id || event.rule} event={event} {...row} />
       ))}
       {events.length > count && (
         <TextLink

@@ -7,6 +7,7 @@ import Notice from "../../components/common/Notice";
 import Section from "../../components/common/Section";
 import EventRows from "../../components/events/EventRows";
 import NoEventsAhead from "../../components/events/NoEventsAhead";
+import UnsentDeadlines from "../../components/events/UnsentDeadlines";
 import { useEvents } from "../../hooks/useEvents";
 import { useNow } from "../../hooks/useNow";
 import { useOpenCase } from "../../hooks/useOpenCase";
@@ -42,12 +43,7 @@ export default function CaseEventsScreen() {
 
   return (
     <CasePage floating={!readOnly && <FloatingButton label="New event" {...leadingToNewEvent({ caseId })} />}>
-      {datesWait.includes(true) && (
-        <Notice
-          tone="amber"
-          text="The case's new dates are waiting to be sent. Its deadlines are counted once they arrive."
-        />
-      )}
+      {datesWait.includes(true) && <UnsentDeadlines events={events} />}
       {toReview > 0 && (
         <Notice
           tone="amber"

@@ -148,3 +148,29 @@ test("Q6: a Wi-Fi login page counts as being offline", async ({ firm, sampleCase
   await page.unrouteAll();
   await expect.poll(sampleCase.read).toMatchObject({ trustee: "R. Castellano", version: 2 });
 });
+
+for (const [choice, trustee] of [
+  ["Overwrite", "R. Castellano"],
+  ["Reload", "P. Hargrove"],
+]) {
+  test(`a form that is open through ${choice} keeps its typing, and saves without a second conflict`, async ({
+    firm,
+    sampleCase,
+    openApp,
+  }) => {
+    const page = await openApp(firm.attorney, sampleCase.path);
+    await takeCaseOffline(page);
+    await changeTrustee(page, "R. Castellano");
+    await button(page, "Edit").click();
+    await textbox(page, "Case number").fill("27-00408");
+    await firm.staff.put(sampleCase.path, { version: 1, trustee: "P. Hargrove", district: "utb" });
+    await goOnline(page);
+    await button(dialog(page, "Changed elsewhere"), choice).click();
+    await expect(shown(page, "District of Utah")).toBeVisible();
+    await expect(textbox(page, "Trustee")).toHaveValue(trustee);
+
+    await page.reload();
+    await button(page, "Save changes").click();
+    await expect.poll(sampleCase.read).toMatchObject({ trustee, district: "utb", caseNumber: "27-00408" });
+  });
+}

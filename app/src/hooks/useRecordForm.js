@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
-import { patchBetween, sameValue } from "../../../rules/patches";
+import useLatestCallback from "use-latest-callback";
+import { applyPatch, patchBetween, sameValue } from "../../../rules/patches";
 import { saveAndSaySo } from "../services/saveAndSaySo";
 import { toTyped, withoutSecrets } from "../utils/typedValues";
 import { useFieldForm } from "./useFieldForm";
@@ -17,19 +18,22 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
   const { drafts } = workspace;
   const { fields } = kind;
   const isFinished = useRef(false);
-  const [{ draftName, draft, opened, recordId, untouched }] = useState(() => {
+  const [{ draftName, draft, recordId }] = useState(() => {
     const name = `${kind.name}/${record?.id ?? `new/${defaults.caseId ?? ""}`}`;
     const stored = drafts.get(name);
     const wasSaved = !record && stored && workspace.get(kind.name, stored.recordId);
-    const start = stored?.opened ?? record;
     return {
       draftName: name,
       draft: wasSaved ? undefined : stored,
-      opened: start,
       recordId: record?.id ?? workspace.newId(),
-      untouched: toTyped(fields, start ? kind.valuesOf(start) : defaults),
     };
   });
+  const startFrom = (from) => ({
+    opened: from,
+    untouched: toTyped(fields, from ? kind.valuesOf(from) : defaults),
+  });
+  const [start, setStart] = useState(() => startFrom(draft?.opened ?? record));
+  const { opened, untouched } = start;
 
   const context = useSteady(workspace.contextFor(opened ?? defaults));
   const changesTo = (values) => (opened ? patchBetween(kind.valuesOf(opened), values) : values);
@@ -50,7 +54,7 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
   const form = useFieldForm({
     fields,
     context,
-    values: opened ? kind.valuesOf(opened) : defaults,
+    typing: untouched,
     check: (values) => kind.check(opened ?? null, changesTo(values), context),
     async onSubmit(values) {
       if (isFinished.current) return;
@@ -59,16 +63,31 @@ export function useRecordForm({ kind, record, defaults = {}, onSaved }) {
   });
   const { getValues, reset, subscribe } = form;
 
+  function keepDraft(typed, from) {
+    if (isFinished.current || sameValue(typed, from.untouched)) drafts.remove(draftName);
+    else drafts.set(draftName, { recordId, opened: from.opened, typed: withoutSecrets(fields, typed) });
+  }
+
+  const restoreDraft = useLatestCallback(() =>
+    reset({ ...untouched, ...draft.typed }, { keepDefaultValues: true }),
+  );
+  const onTyped = useLatestCallback(({ values }) => keepDraft(values, start));
+  // After Reload or Overwrite the form moves to the record as it now is, and what is unsaved comes along.
+  const onDecided = useLatestCallback((ids) => {
+    const current = opened && ids.includes(recordId) && workspace.get(kind.name, recordId);
+    if (!current) return;
+    const fresh = startFrom(current);
+    const typed = applyPatch(fresh.untouched, patchBetween(untouched, getValues()));
+    setStart(fresh);
+    reset(typed);
+    keepDraft(typed, fresh);
+  });
+
   useEffect(() => {
-    if (draft) reset({ ...untouched, ...draft.typed }, { keepDefaultValues: true });
-    return subscribe({
-      formState: { values: true },
-      callback({ values: typed }) {
-        if (isFinished.current || sameValue(typed, untouched)) drafts.remove(draftName);
-        else drafts.set(draftName, { recordId, opened, typed: withoutSecrets(fields, typed) });
-      },
-    });
-  }, [draft, draftName, drafts, fields, opened, recordId, reset, subscribe, untouched]);
+    if (draft) restoreDraft();
+    return subscribe({ formState: { values: true }, callback: onTyped });
+  }, [draft, onTyped, restoreDraft, subscribe]);
+  useEffect(() => workspace.onDecided(onDecided), [workspace, onDecided]);
 
   useLeaveGuard({
     hasUnsaved: () => !isFinished.current && !sameValue(getValues(), untouched),

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { useController } from "react-hook-form";
 import { Platform } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
@@ -23,12 +23,19 @@ export function AskedField({ form, name, isLast = false, ...rest }) {
     onSubmitEditing: submits ? form.submit : () => form.moveOnFrom(name),
   };
 
+  const { shownFields } = form;
+  const noteControl = useCallback(
+    (control) => {
+      registerControl(control);
+      shownFields.set(name, { control, isLine });
+    },
+    [registerControl, shownFields, name, isLine],
+  );
+  const added = useMemo(() => form.propsFor?.(name, description), [form, name, description]);
+
   return (
     <Control
-      ref={(control) => {
-        registerControl(control);
-        form.shownFields.set(name, { control, isLine });
-      }}
+      ref={noteControl}
       label={labelFor(description, form.context)}
       hint={form.context?.forClient ? undefined : description.hint}
       required={Boolean(description.required)}
@@ -39,7 +46,7 @@ export function AskedField({ form, name, isLast = false, ...rest }) {
       disabled={form.readOnly}
       {...lineProps}
       {...props?.(description, form.context)}
-      {...form.propsFor?.(name, description)}
+      {...added}
       {...rest}
     />
   );

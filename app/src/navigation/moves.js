@@ -48,6 +48,12 @@ export const leadingTo = (name, params) => ({
   },
 });
 
+/** Like leadingTo, for a form that focuses a field. Safari opens the keyboard only within the tap itself. */
+export const leadingToTyping = (name, params) => ({
+  ...leadingTo(name, params),
+  onPress: () => navigationRef.navigate(name, params),
+});
+
 /** Like leadingTo, for a screen that opens directly over the main tabs, in place of whatever is there. */
 function leadingOverTabs(name, params) {
   const route = { name, params, key: `${name}-${params?.caseId}` };

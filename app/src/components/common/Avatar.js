@@ -1,5 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
+import { Box } from "./primitives";
 import Words from "./Words";
 
 function initialsOf(name) {
@@ -9,7 +10,7 @@ function initialsOf(name) {
 
 export default function Avatar({ name, size = 46 }) {
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2 }]}>
+    <Box aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2 }]}>
       <Words
         size={size > 50 ? "title" : "body"}
         weight="bold"
@@ -18,7 +19,7 @@ export default function Avatar({ name, size = 46 }) {
       >
         {initialsOf(name)}
       </Words>
-    </View>
+    </Box>
   );
 }
 

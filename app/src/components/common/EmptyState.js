@@ -1,14 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../../constants/theme";
 import ActionButton from "./ActionButton";
 import IconTile from "./IconTile";
 import { layout } from "./layout";
+import { Box } from "./primitives";
 import Words from "./Words";
 
 /** `action` is an ActionButton's props. */
 export default function EmptyState({ icon, tone, title, hint, action }) {
   return (
-    <View style={styles.empty}>
+    <Box style={styles.empty}>
       <IconTile icon={icon} tone={tone} size={64} round />
       <Words weight="bold" style={[layout.centredText, styles.spaced]}>
         {title}
@@ -17,7 +18,7 @@ export default function EmptyState({ icon, tone, title, hint, action }) {
         {hint}
       </Words>
       {action && <ActionButton {...action} style={styles.spaced} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { corners, tones } from "../../constants/theme";
 import Icon from "./Icon";
+import { Box } from "./primitives";
 import Words from "./Words";
 
 const icons = { red: "alert-circle", amber: "warning-outline", green: "checkmark-circle" };
@@ -15,9 +16,9 @@ export default function Notice({
 }) {
   const { text: color, ground } = tones[tone];
   return (
-    <View role={tone === "red" ? "alert" : undefined} style={[styles.notice, { backgroundColor: ground }]}>
+    <Box role={tone === "red" ? "alert" : undefined} style={[styles.notice, { backgroundColor: ground }]}>
       <Icon name={icon} color={color} />
-      <View style={styles.body}>
+      <Box style={styles.body}>
         {title && (
           <Words weight="bold" color={color}>
             {title}
@@ -29,8 +30,8 @@ export default function Notice({
           </Words>
         )}
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,18 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { sizes, tones } from "../../constants/theme";
 import Panel from "./Panel";
+import { Box } from "./primitives";
 
 export default function Skeleton({ cards = 3 }) {
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.cards}>
+    <Box role="progressbar" aria-label="Loading" style={styles.cards}>
       {Array.from({ length: cards }, (_, place) => (
         <Panel key={place}>
           {["55%", "80%", "40%"].map((width) => (
-            <View key={width} style={[styles.bar, { width }]} />
+            <Box key={width} style={[styles.bar, { width }]} />
           ))}
         </Panel>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { standingOf } from "../../../../rules/credit/creditAccounts";
 import { tones } from "../../constants/theme";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 import CheckField from "../forms/CheckField";
@@ -17,14 +18,14 @@ export default memo(function AccountChoice({ account, isTicked, secured, amountT
     return (
       <Row>
         <Icon name="checkmark-circle" size={22} color={tones.green.text} />
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <AccountFacts account={account} />
-        </View>
+        </Box>
       </Row>
     );
   }
   return (
-    <View>
+    <Box>
       <CheckField
         label={`${creditor}, ${balanceInWords(account)}${account.duplicateOf ? ", likely duplicate" : ""}`}
         value={isTicked}
@@ -54,7 +55,7 @@ export default memo(function AccountChoice({ account, isTicked, secured, amountT
           <Words size="small">Import as secured</Words>
         </CheckField>
       )}
-    </View>
+    </Box>
   );
 });
 

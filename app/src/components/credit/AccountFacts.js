@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { isSomeoneElses } from "../../../../rules/credit/creditAccounts";
 import { formatMoney } from "../../../../rules/money";
 import { colors, tones } from "../../constants/theme";
@@ -6,6 +6,7 @@ import { useOpenCase } from "../../hooks/useOpenCase";
 import { dotted } from "../../utils/when";
 import IconLine from "../common/IconLine";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import Words from "../common/Words";
 
@@ -42,7 +43,7 @@ export default function AccountFacts({ account }) {
   );
   const amberIf = (isOdd) => (isOdd ? tones.amber.text : colors.muted);
   return (
-    <View style={styles.facts}>
+    <Box style={styles.facts}>
       <Row apart style={styles.headline}>
         <Words weight="semibold" style={layout.shrink}>
           {creditor}
@@ -65,7 +66,7 @@ export default function AccountFacts({ account }) {
         <IconLine key={text} icon="warning-outline" lines={0} color={tones.amber.text} text={text} />
       ))}
       {isImported && <IconLine icon="download-outline" color={tones.green.text} text="Imported" />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { canPutBack } from "../../../../rules/history/historyEntries";
 import { patchOf } from "../../../../rules/patches";
 import { inSentence } from "../../../../rules/text";
@@ -7,6 +7,7 @@ import { useWorkspace } from "../../hooks/useSession";
 import { showFailure } from "../../services/questions";
 import { showToast } from "../../services/toast";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import TextLink from "../common/TextLink";
 import Words from "../common/Words";
@@ -23,7 +24,7 @@ export default function PastChange({ kind, record, change, words: { label, from,
 
   return (
     <Row style={styles.change}>
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Words size="tiny" color={colors.muted}>
           {label}
         </Words>
@@ -35,7 +36,7 @@ export default function PastChange({ kind, record, change, words: { label, from,
             Was: {from}
           </Words>
         )}
-      </View>
+      </Box>
       {isOffered && (
         <TextLink
           label="Put back"

@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { answerLines } from "../../../../rules/intake/answerWords";
 import { clientContext, countedAnswers, questionnaire } from "../../../../rules/intake/questionnaire";
 import { colors, sizes } from "../../constants/theme";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
 import ListRow from "../common/ListRow";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import RowPanel from "../common/RowPanel";
 import Section from "../common/Section";
@@ -15,7 +16,7 @@ import Words from "../common/Words";
 function FoldedAnswers({ label, figure, lines }) {
   const [isOpen, setOpen] = useState(false);
   return (
-    <View>
+    <Box>
       <ListRow
         title={label}
         aria-expanded={isOpen}
@@ -27,8 +28,8 @@ function FoldedAnswers({ label, figure, lines }) {
           </Row>
         }
       />
-      {isOpen && <View style={styles.unfolded}>{lines.map(drawLine)}</View>}
-    </View>
+      {isOpen && <Box style={styles.unfolded}>{lines.map(drawLine)}</Box>}
+    </Box>
   );
 }
 
@@ -36,14 +37,14 @@ const drawLine = ({ name, ...line }) =>
   line.lines ? (
     <FoldedAnswers key={name} {...line} />
   ) : (
-    <View key={name} style={styles.answer}>
+    <Box key={name} style={styles.answer}>
       <Words size="small" color={colors.muted} style={layout.shrink}>
         {line.label}
       </Words>
       <Words selectable style={layout.shrink}>
         {line.words}
       </Words>
-    </View>
+    </Box>
   );
 
 /** A questionnaire's answers to read through, in the staff's words or `forClient`. It needs no session. */

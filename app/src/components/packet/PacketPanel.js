@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { hasOtherForms } from "../../../../rules/packets/packetStanding";
 import { countOf } from "../../../../rules/text";
 import { colors } from "../../constants/theme";
@@ -17,6 +17,7 @@ import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 
 const [{ handOn, label: shareLabel, icon: shareIcon }] = waysToShare;
@@ -81,7 +82,7 @@ export default function PacketPanel({ latest, choices }) {
 
   return (
     <Panel>
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         {document ? (
           <LatestPacket document={document} />
         ) : (
@@ -92,7 +93,7 @@ export default function PacketPanel({ latest, choices }) {
             subtitle={willBeDraft ? "You can generate a draft at any time." : "Every requirement is met."}
           />
         )}
-      </View>
+      </Box>
       {notice && <Notice {...notice} />}
       <Row wrap>
         {document && (

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, sizes, tones } from "../../constants/theme";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
@@ -7,6 +7,7 @@ import { confirmAction, showFailure } from "../../services/questions";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
 import Panel from "../common/Panel";
+import { Box } from "../common/primitives";
 import Tappable from "../common/Tappable";
 import Words from "../common/Words";
 
@@ -31,7 +32,7 @@ function useFixes() {
 }
 
 function Requirement({ label, problem, onPress }) {
-  const Frame = problem ? Tappable : View;
+  const Frame = problem ? Tappable : Box;
   const frame = problem ? { onPress } : { accessible: true, role: "group", "aria-label": `Met: ${label}` };
   return (
     <Frame {...frame} style={[styles.row, problem && styles.unmet]}>
@@ -40,14 +41,14 @@ function Requirement({ label, problem, onPress }) {
         size={22}
         color={tones[problem ? "red" : "green"].text}
       />
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Words style={styles.label}>{label}</Words>
         {problem && (
           <Words size="small" color={tones.red.text}>
             {problem}
           </Words>
         )}
-      </View>
+      </Box>
       {problem && <Icon name="chevron-forward" size={18} color={colors.brand} style={styles.chevron} />}
     </Frame>
   );

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useBusyAction } from "../../hooks/useBusyAction";
 import { useWorkspace } from "../../hooks/useSession";
 import { useIsOnline } from "../../hooks/useSynced";
+import { leadingTo } from "../../navigation/moves";
 import { uploadFirmFile } from "../../services/api/packetCalls";
 import { chooseFiles } from "../../services/files/pickFiles";
 import { showFailure } from "../../services/questions";
@@ -10,12 +10,12 @@ import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
 import Section from "../common/Section";
 
+const leadingToFile = ({ id }) => leadingTo("FirmFile", { fileId: id });
+
 export default function FirmFileList({ files }) {
-  const navigation = useNavigation();
   const workspace = useWorkspace();
-  const open = ({ id }) => navigation.navigate("FirmFile", { fileId: id });
   const upload = useBusyAction(
-    (picked) => uploadFirmFile(workspace, picked).then(open),
+    (picked) => uploadFirmFile(workspace, picked).then((file) => leadingToFile(file).onPress()),
     "This file was not added",
   );
   const action = {
@@ -33,7 +33,7 @@ export default function FirmFileList({ files }) {
             icon={file.fieldCount ? "create-outline" : "document-outline"}
             title={file.name}
             subtitle={firmFileSummary(file)}
-            onPress={() => open(file)}
+            {...leadingToFile(file)}
           />
         ))}
         {!files.length && (

@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { canGoApart, partKey, partWords } from "../../../../rules/packets/packetParts";
 import { colors, sizes } from "../../constants/theme";
 import { ask } from "../../services/questions";
 import { dotted } from "../../utils/when";
 import IconButton from "../common/IconButton";
 import { layout } from "../common/layout";
+import { Box } from "../common/primitives";
 import Row from "../common/Row";
 import RowPanel from "../common/RowPanel";
 import Section from "../common/Section";
@@ -55,14 +56,14 @@ export default function TemplateParts({ parts, files, onChange }) {
     );
     return (
       <Row key={partKey(part)} gap={0} style={styles.row}>
-        <View style={layout.fill}>
+        <Box style={layout.fill}>
           <Words size="small" weight="semibold">
             {title}
           </Words>
           <Words size="small" color={colors.muted}>
             {dotted(label ?? partKindWords[part.kind], part.isApart && "Filed separately")}
           </Words>
-        </View>
+        </Box>
         {move("up", "arrow-up", place - 1)}
         {move("down", "arrow-down", place + 1)}
         <IconButton

@@ -59,3 +59,41 @@ test("tabs that were drawn ahead show what a colleague saved since", async ({
   await expect(button(page, "Next: Debts")).toBeVisible();
   await expect(stepCircle(page, "Assets")).toBeFocused();
 });
+
+test("one frame draws each pressed case in turn, and nothing passes between them", async ({
+  firm: { staff },
+  openApp,
+}) => {
+  const ids = {};
+  for (const debtorName of ["Ann Abbott", "Bo Baker"])
+    ids[debtorName] = (await staff.post("/cases", aCase({ debtorName }))).id;
+  const notesOf = async (name) =>
+    (await staff.get(`/notes?caseId=${ids[name]}`)).items.map(({ text }) => text);
+  const page = await openApp(staff, "/cases");
+
+  for (const [pressed, opened] of [
+    ["Ann Abbott", "Bo Baker"],
+    ["Bo Baker", "Ann Abbott"],
+  ]) {
+    await expect(page.getByText("Credit", { exact: true })).toBeAttached();
+    await pressAndSlideOff(button(page, new RegExp(`^${pressed}`)));
+    await button(page, new RegExp(`^${opened}`)).click({ delay: 600 });
+    await expect(page).toHaveURL(`/cases/${ids[opened]}`);
+    await textbox(page, "Meeting notes").fill(`About ${opened}`);
+    await tab(page, "Tasks").click();
+    await expect(page).toHaveURL(/tasks$/);
+    await expect.poll(() => notesOf(opened)).toEqual([`About ${opened}`]);
+    await page.evaluate(() => history.go(-2));
+    await expect(page).toHaveURL("/cases");
+  }
+  await page.goForward();
+  await expect(textbox(page, "Meeting notes")).toHaveValue("About Ann Abbott");
+  expect(await notesOf("Bo Baker")).toEqual(["About Bo Baker"]);
+});
+
+test("a tap straight after a press that slid off opens its own screen", async ({ firm, openApp }) => {
+  const page = await openApp(firm.staff, "/account");
+  await pressAndSlideOff(button(page, /^Change password/));
+  await button(page, /^Edit profile/).click();
+  await expect(textbox(page, "Your name")).toBeVisible();
+});

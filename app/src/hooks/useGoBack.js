@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import { openCase } from "../navigation/caseMoves";
 
 /** Leaves a screen. One that was opened by its address goes up to its case, which is not behind it. */
 export function useGoBack() {
@@ -8,8 +9,7 @@ export function useGoBack() {
     const { type, routes } = navigation.getState();
     const openedByAddress = type === "stack" && routes.at(-1).path !== undefined && routes.length <= 2;
     const goesUp = openedByAddress && params?.caseId && name !== "Case";
-    navigation.dispatch(
-      goesUp ? StackActions.replace("Case", { caseId: params.caseId }) : StackActions.pop(),
-    );
+    if (goesUp) openCase(params.caseId);
+    else navigation.dispatch(StackActions.pop());
   };
 }

@@ -6,6 +6,7 @@ import CaseGate from "../components/cases/CaseGate";
 import BackgroundWork from "../components/sync/BackgroundWork";
 import ConflictWatcher from "../components/sync/ConflictWatcher";
 import { firmLinking, placeOf } from "./addresses";
+import { SpareCase } from "./caseMoves";
 import MainNavigator from "./MainNavigator";
 import { navigationRef } from "./moves";
 import { containerLook, stackLook } from "./navigationLook";
@@ -23,6 +24,7 @@ function aroundStack({ state, children }) {
     <WideFrame route={route}>
       {aroundFrames({ state, children })}
       <ConflictWatcher {...placeOf(route)} />
+      <SpareCase state={state} />
     </WideFrame>
   );
 }
@@ -33,7 +35,7 @@ const afresh = ({ route: { name, params }, children }) => (
 );
 
 const framed = ({ route }, content) => (
-  <ScreenFrame routeKey={route.key}>
+  <ScreenFrame route={route}>
     <InItsPane route={route}>{content}</InItsPane>
   </ScreenFrame>
 );
@@ -41,10 +43,10 @@ const framed = ({ route }, content) => (
 const onItsOwn = (screen) => framed(screen, afresh(screen));
 
 function inItsCase(screen) {
-  const { name, params } = screen.route;
+  const { caseId } = screen.route.params;
   return framed(
     screen,
-    <CaseGate key={params.caseId} caseId={params.caseId} holdsForm={name !== "Case"}>
+    <CaseGate key={caseId} caseId={caseId} holdsForm>
       {afresh(screen)}
     </CaseGate>,
   );
@@ -62,7 +64,7 @@ export default function FirmNavigator() {
             name={name}
             component={component}
             options={{ title }}
-            layout={path.startsWith("cases/:caseId") ? inItsCase : onItsOwn}
+            layout={path.startsWith("cases/:caseId/") ? inItsCase : onItsOwn}
           />
         ))}
       </Stack.Navigator>

@@ -1,5 +1,6 @@
-import { createContext, use } from "react";
+import { createContext, use, useSyncExternalStore } from "react";
 import Coverable from "../components/common/Coverable";
+import { pressedCase } from "./caseMoves";
 import { shownKey, useComing, useDrawnRoute } from "./showFirst";
 
 const CurrentKeyContext = createContext();
@@ -10,9 +11,14 @@ export const aroundFrames = ({ state, children }) => (
 );
 
 /** Covers a screen while its navigator shows another. */
-export default function ScreenFrame({ routeKey, children }) {
+export default function ScreenFrame({ route: { key: routeKey, isSpare }, children }) {
   const currentKey = use(CurrentKeyContext);
   const isCovered = useComing((move) => shownKey(currentKey, move) !== routeKey);
   useDrawnRoute(routeKey);
-  return <Coverable isCovered={isCovered}>{children}</Coverable>;
+  const pressed = useSyncExternalStore(pressedCase.listen, () => isSpare && pressedCase.get());
+  return (
+    <Coverable isCovered={isCovered} subject={pressed}>
+      {children}
+    </Coverable>
+  );
 }

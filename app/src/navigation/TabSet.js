@@ -38,7 +38,7 @@ export default memo(function TabSet({ tabs, around, showsStrip = true }) {
     ({ route, children }) => (
       // The strip already keeps clear of the home bar.
       <SafeAreaInsetsContext value={showsStrip && insets.bottom ? { ...insets, bottom: 0 } : insets}>
-        <ScreenFrame routeKey={route.key}>{around?.(children) ?? children}</ScreenFrame>
+        <ScreenFrame route={route}>{around?.(children) ?? children}</ScreenFrame>
       </SafeAreaInsetsContext>
     ),
     [around, showsStrip, insets],

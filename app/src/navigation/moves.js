@@ -22,27 +22,30 @@ export function showTab(screen) {
   else switchTab(main.state, screen);
 }
 
-function changeStack(changesTo) {
+export function changeStack(changesTo) {
   const state = navigationRef.getRootState();
   navigationRef.dispatch({ ...CommonActions.reset({ ...state, ...changesTo(state) }), target: state.key });
 }
 
+const preloadNothing = () => changeStack(() => ({ preloadedRoutes: [] }));
+
 function dropDrawnAhead() {
-  if (navigationRef.isReady() && navigationRef.getRootState().preloadedRoutes.length)
-    changeStack(() => ({ preloadedRoutes: [] }));
+  const [drawn] = navigationRef.isReady() ? navigationRef.getRootState().preloadedRoutes : [];
+  if (drawn && !drawn.isSpare) preloadNothing();
 }
 
-/** Makes a `move` to a screen of the stack, showing it first if it was drawn ahead. */
-function open(name, params, move) {
+function open(name, params) {
   const { routes, preloadedRoutes } = navigationRef.getRootState();
   const drawn = preloadedRoutes.find((route) => route.name === name && sameValue(route.params, params));
-  return showFirst(routes.at(-1), drawn, move);
+  return showFirst(routes.at(-1), drawn, () => navigationRef.navigate(name, params));
 }
 
 /** The props of a Tappable that opens a screen over the present one. */
 export const leadingTo = (name, params) => ({
-  onPress: () => open(name, params, () => navigationRef.navigate(name, params)),
+  onPress: () => open(name, params),
   drawAhead() {
+    // One at a time: the stack hides only the last preloaded screen's frame.
+    preloadNothing();
     navigationRef.dispatch(CommonActions.preload(name, params));
     return dropDrawnAhead;
   },
@@ -54,24 +57,32 @@ export const leadingToTyping = (name, params) => ({
   onPress: () => navigationRef.navigate(name, params),
 });
 
-/** Like leadingTo, for a screen that opens directly over the main tabs, in place of whatever is there. */
-function leadingOverTabs(name, params) {
-  const route = { name, params, key: `${name}-${params?.caseId}` };
+/** Opens a route directly over the main tabs, in place of whatever is there. */
+export function openOverTabs(route, onOpened) {
+  const { routes } = navigationRef.getRootState();
+  // A form in the way may refuse to be left.
+  const isFree = routes.every(({ name }) => name === "Main" || name === "Case");
+  return showFirst(routes.at(-1), isFree ? route : undefined, () => {
+    changeStack(({ routes: [main] }) => ({ index: 1, routes: [main, route], preloadedRoutes: [] }));
+    onOpened?.();
+  });
+}
+
+/** Like leadingTo, for openOverTabs. */
+export function leadingOverTabs(name, params) {
+  const isOpen = (route) => route?.name === name && route.params?.caseId === params?.caseId;
+  const routeIn = ([, second]) => ({
+    name,
+    params,
+    key: isOpen(second) ? second.key : `${name}-${params?.caseId}`,
+  });
   return {
-    onPress: () =>
-      open(name, params, () =>
-        changeStack(({ routes: [main] }) => ({ index: 1, routes: [main, route], preloadedRoutes: [] })),
-      ),
+    onPress: () => openOverTabs(routeIn(navigationRef.getRootState().routes)),
     drawAhead() {
-      changeStack(({ routes }) => ({ preloadedRoutes: routes[1]?.key === route.key ? [] : [route] }));
+      changeStack(({ routes }) => ({ preloadedRoutes: isOpen(routes[1]) ? [] : [routeIn(routes)] }));
       return dropDrawnAhead;
     },
   };
 }
-
-/** `screen` is one of the case's tabs. */
-export const leadingToCase = (caseId, screen = "Overview") => leadingOverTabs("Case", { caseId, screen });
-
-export const openCase = (caseId, screen) => leadingToCase(caseId, screen).onPress();
 
 export const leadingToNewCase = leadingOverTabs("NewCase");

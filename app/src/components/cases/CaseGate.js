@@ -33,8 +33,9 @@ export default function CaseGate({ caseId, holdsForm, children }) {
     if (isSending) return () => void workspace.refresh(dashboardRead(caseId), { afresh: true });
   }, [workspace, caseId, isSending]);
 
-  // Each tab follows the case for itself (see CaseNavigator).
-  if (record) return holdsForm ? <OpenCaseContext value={record}>{children}</OpenCaseContext> : children;
+  // Each tab follows the case for itself, and a spare frame has none yet (see CaseNavigator).
+  if (record || !caseId)
+    return holdsForm ? <OpenCaseContext value={record}>{children}</OpenCaseContext> : children;
   return (
     <Page bar={<TopBar title="Case" exit="back" />}>
       {state.error?.status === 404 ? (

@@ -19,20 +19,24 @@ function keepFocus(frame) {
   return leftByKey ? () => void afterPaint().then(focusIfLost) : undefined;
 }
 
-/** Hides its children while `isCovered`, ready to be shown at once. A whole `screen` takes its size from outside. */
-export default function Cover({ isCovered, screen = false, children }) {
+/**
+ * Hides its children while `isCovered`, ready to be shown at once. They are laid out again for each new `subject`.
+ * A whole `screen` takes its size from outside.
+ */
+export default function Cover({ isCovered, subject, screen = false, children }) {
   const frame = useRef();
   const outerShown = use(ShownContext);
   const [[shown, resolveShown]] = useState(pending);
-  const [isLaidOut, setLaidOut] = useState(!isCovered);
+  const [laidOut, setLaidOut] = useState(!isCovered && { subject });
+  const isLaidOut = laidOut && (!subject || subject === laidOut.subject);
   useLayoutEffect(() => {
     if (isLaidOut) return;
     // Covered only once it is laid out, but before any paint: measuring under a cover is many times slower.
     queueMicrotask(() => {
       frame.current?.getBoundingClientRect();
-      flushSync(() => setLaidOut(true));
+      flushSync(() => setLaidOut({ subject }));
     });
-  }, [isLaidOut]);
+  }, [isLaidOut, subject]);
   useLayoutEffect(
     () => (isCovered ? keepFocus(frame.current) : resolveShown(outerShown)),
     [isCovered, outerShown, resolveShown],

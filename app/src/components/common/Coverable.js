@@ -7,7 +7,7 @@ import Cover from "./Cover";
 const COVERED_DELAY = 1000;
 
 /** Keeps a covered screen out of the shown one's way: it hears of changes a moment later, or when it is uncovered. */
-export default function Coverable({ isCovered, children }) {
+export default function Coverable({ isCovered, subject, children }) {
   const onChange = useChanges();
   const [{ emit, listen }] = useState(createSignal);
 
@@ -17,7 +17,7 @@ export default function Coverable({ isCovered, children }) {
   }, [isCovered, onChange, emit]);
 
   return (
-    <Cover screen isCovered={isCovered}>
+    <Cover screen isCovered={isCovered} subject={subject}>
       <ChangesContext value={listen}>{children}</ChangesContext>
     </Cover>
   );

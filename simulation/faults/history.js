@@ -1,3 +1,4 @@
+import { v7 as risingId } from "uuid";
 import { casePageRead, dashboardRead } from "../../app/src/sync/reads/caseReads.js";
 import { recordKinds } from "../../rules/records/recordKinds.js";
 import { aCase } from "../../server/test/testServer.js";
@@ -17,9 +18,10 @@ const ROUNDS_TO_SETTLE = 60;
 
 /** One case with a record of each kind, so that three people keep running into each other. */
 async function seedCase(client, kinds) {
-  const { id } = await client.post("/cases", aCase());
+  const { id } = await client.post("/cases", aCase({ id: risingId() }));
   for (const { kind, newValues } of kinds)
-    if (newValues && kind !== "case") await client.post(`/${recordKinds[kind].collection}`, newValues(id));
+    if (newValues && kind !== "case")
+      await client.post(`/${recordKinds[kind].collection}`, { ...newValues(id), id: risingId() });
   return id;
 }
 

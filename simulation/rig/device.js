@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { v7 as risingId } from "uuid";
 import { createApi } from "../../app/src/services/api/createApi.js";
 import { shareAmongTabs } from "../../app/src/services/tabs.js";
 import { openWorkspace } from "../../app/src/sync/workspace.js";
@@ -107,7 +107,8 @@ export function createDevice({ server, member, clock, random = () => 0.5 }) {
         setTimeout: (work, delay) => clock.setTimeout(() => ifAlive(work), delay),
         clearTimeout: clock.clearTimeout,
       },
-      newId: randomUUID,
+      // The server breaks ties by id, so random ones would give one seed several histories.
+      newId: risingId,
       currentUser: () => member.user,
       cacheBudget: device.cacheBudget,
       smallestBatch: device.smallestBatch,

@@ -1,9 +1,18 @@
 import { useRef, useState } from "react";
-import { set, useForm, useWatch } from "react-hook-form";
+import { createFormControl, set } from "react-hook-form";
+import useLatestCallback from "use-latest-callback";
 import { validValues } from "../../../rules/fields/checkFields";
-import { fieldNamed, leafFields } from "../../../rules/fields/fieldTree";
+import { leafFields } from "../../../rules/fields/fieldTree";
 import { createStore } from "../utils/store";
 import { fromTyped, toTyped } from "../utils/typedValues";
+
+/** Holds the typing and its errors outside React. Components follow them through useFormValue.js. */
+function openForm(defaultValues, resolver) {
+  const form = createFormControl({ defaultValues, resolver, shouldFocusError: false });
+  const lastChange = createStore();
+  form.subscribe({ formState: { values: true, errors: true }, callback: lastChange.set });
+  return { ...form, lastChange };
+}
 
 /**
  * A form over described fields (rules/fields), for Field, FieldParts and SubmitButton. It starts from `values`, or
@@ -25,20 +34,16 @@ export function useFieldForm({
   const shownErrorsIn = ({ errors = {} }) =>
     Object.entries(errors).filter(([name]) => shownFields.get(name)?.control);
 
-  // Its formState changes once more on mounting, and would make every field draw twice. See useFormState.
-  const { formState, ...form } = useForm({
-    defaultValues: typing,
-    shouldFocusError: false,
-    resolver(typed) {
-      const errors = {};
-      try {
-        checkTyped(typed);
-      } catch (refusal) {
-        for (const [name, message] of shownErrorsIn(refusal)) set(errors, name, { type: "rule", message });
-      }
-      return { values: typed, errors };
-    },
+  const resolver = useLatestCallback((typed) => {
+    const errors = {};
+    try {
+      checkTyped(typed);
+    } catch (refusal) {
+      for (const [name, message] of shownErrorsIn(refusal)) set(errors, name, { type: "rule", message });
+    }
+    return { values: typed, errors };
   });
+  const [form] = useState(() => openForm(typing, resolver));
 
   const namesInOrder = () => leafFields(fields, form.getValues()).map(({ name }) => name);
 
@@ -91,14 +96,3 @@ export function useFieldForm({
     moveOnFrom,
   };
 }
-
-/** The fields of the whole form, or of the group or row with a dotted name. */
-export const fieldsWithin = ({ fields }, name) => (name ? fieldNamed(fields, name).fields : fields);
-
-/** Follows something worked out from a form's values, or those `within` a group or row, and redraws only when that changes. */
-export const useFormValue = (form, derive, within) =>
-  useWatch({
-    control: form.control,
-    name: within,
-    compute: (typed) => derive(fromTyped(fieldsWithin(form, within), typed ?? {}, form.context)),
-  });

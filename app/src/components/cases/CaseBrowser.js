@@ -1,6 +1,5 @@
 import { memo, useCallback, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
-import useLatestCallback from "use-latest-callback";
 import { caseKind } from "../../../../rules/cases/caseKind";
 import { limits } from "../../../../rules/limits";
 import { colors, sizes } from "../../constants/theme";
@@ -48,7 +47,7 @@ const StatusFilter = memo(({ status, onChange }) => (
 export default function CaseBrowser({ openCaseId, columns = 1 }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const { q, chapter, status } = filters;
-  const filterBy = useLatestCallback((changes) => setFilters({ ...filters, ...changes }));
+  const filterBy = useCallback((changes) => setFilters((former) => ({ ...former, ...changes })), []);
   const clear = useCallback(() => setFilters(NO_FILTERS), []);
 
   return (

@@ -1,6 +1,6 @@
 import { meetingWindowWarning } from "../../../../rules/calendar/meetingWindow";
 import { parseTypedDate } from "../../../../rules/dates";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import Notice from "../common/Notice";
 import Field from "../forms/Field";
 import FieldPair from "../forms/FieldPair";

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { caseKind } from "../../../../rules/cases/caseKind";
 import { statusesOpenTo } from "../../../../rules/cases/caseStatus";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useUser } from "../../hooks/useSession";
 import Field from "../forms/Field";

@@ -1,6 +1,6 @@
 import { caseNumberKey, caseNumberWarning } from "../../../../rules/cases/caseNumbers";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useLasting } from "../../hooks/useLasting";
 import { useRead } from "../../hooks/useRead";
 import { useRecords } from "../../hooks/useSynced";

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { filterByWords } from "../../../../rules/search";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useRead } from "../../hooks/useRead";
 import { useRecords } from "../../hooks/useSynced";
 import { trusteesRead } from "../../sync/reads/caseReads";

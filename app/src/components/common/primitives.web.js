@@ -10,6 +10,7 @@ import {
 } from "react-native-web";
 import { remembered } from "../../../../rules/calendar/remembered";
 import { afterPress } from "../../services/afterPress.web";
+import LineInput from "./LineInput.web";
 import "./primitives.css";
 
 // Each of react-native-web's views runs a dozen hooks, resolves its styles again, and is a layer that the browser
@@ -64,14 +65,7 @@ export function Scroller(props) {
   );
 }
 
-export const drawInput = (props) =>
-  props.multiline ? (
-    <TextInput {...props} />
-  ) : (
-    <div className="line">
-      <TextInput {...props} />
-    </div>
-  );
+export const drawInput = (props) => (props.multiline ? <TextInput {...props} /> : <LineInput {...props} />);
 
 export function drawText(props) {
   const { style, numberOfLines: lines, maxFontSizeMultiplier, selectable, ...rest } = props;

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { creditorsAmong, findDebts } from "../../../../rules/debts/debtLists";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useRead } from "../../hooks/useRead";
 import { useRecords } from "../../hooks/useSynced";
 import { creditorsRead } from "../../sync/reads/creditorsRead";

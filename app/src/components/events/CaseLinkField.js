@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { colors } from "../../constants/theme";
+import { useFieldState } from "../../hooks/useFormValue";
 import { useRecord } from "../../hooks/useSynced";
 import Icon from "../common/Icon";
 import { layout } from "../common/layout";
@@ -14,7 +14,7 @@ import CaseChooser from "./CaseChooser";
 
 /** The case that an event belongs to, if any. */
 export default function CaseLinkField({ form }) {
-  const { value: caseId, onChange } = useController({ control: form.control, name: "caseId" }).field;
+  const { value: caseId, onChange } = useFieldState(form, "caseId");
   const [isChoosing, setChoosing] = useState(false);
   const record = useRecord("case", caseId);
   const name = caseId

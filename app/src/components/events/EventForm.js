@@ -1,7 +1,7 @@
 import { eventKind } from "../../../../rules/calendar/eventKind";
 import { useEventForm } from "../../hooks/useEventForm";
 import { useDebtorName } from "../../hooks/useEvents";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";

@@ -1,6 +1,6 @@
 import { instantAt } from "../../../../rules/calendar/zones";
 import { formatTime, parseTypedDate, parseTypedTime } from "../../../../rules/dates";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { clockTime, longDay } from "../../utils/when";
 import Field from "../forms/Field";
 import FieldPair from "../forms/FieldPair";

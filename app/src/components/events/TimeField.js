@@ -4,19 +4,19 @@ import IconButton from "../common/IconButton";
 import TextField from "../forms/TextField";
 import TimeChooser from "./TimeChooser";
 
+function tidied(typed) {
+  const time = parseTypedTime(typed);
+  return time && formatTime(time);
+}
+
 /** A time of day, typed in any usual way or picked from the working day's half hours. */
-export default function TimeField({ onBlur, ...field }) {
+export default function TimeField(field) {
   const [isChoosing, setChoosing] = useState(false);
   const time = parseTypedTime(field.value ?? "");
 
   function take(chosen) {
     setChoosing(false);
     if (chosen) field.onChange(formatTime(chosen));
-  }
-
-  function tidy() {
-    if (time && formatTime(time) !== field.value) field.onChange(formatTime(time));
-    onBlur();
   }
 
   return (
@@ -26,7 +26,7 @@ export default function TimeField({ onBlur, ...field }) {
       autoCorrect={false}
       selectTextOnFocus
       keyboardType="numbers-and-punctuation"
-      onBlur={tidy}
+      tidied={tidied}
       trailing={<IconButton label="Pick a time" icon="time-outline" onPress={() => setChoosing(true)} />}
       {...field}
     >

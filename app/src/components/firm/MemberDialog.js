@@ -1,6 +1,7 @@
 import { memberFields } from "../../../../rules/accounts/firmFields";
 import { colors } from "../../constants/theme";
-import { useFieldForm, useFormValue } from "../../hooks/useFieldForm";
+import { useFieldForm } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import FormDialog from "../common/FormDialog";
 import TextLink from "../common/TextLink";
 import Field from "../forms/Field";

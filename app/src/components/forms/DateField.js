@@ -2,8 +2,13 @@ import { formatTypedDate, parseTypedDate } from "../../../../rules/dates";
 import DayChooser from "./DayChooser";
 import TextField from "./TextField";
 
+function tidied(typed) {
+  const date = parseTypedDate(typed);
+  return date && formatTypedDate(date);
+}
+
 /** A calendar date, typed in any usual way or picked from the system's calendar. */
-export default function DateField({ value, onChange, onBlur, ...rest }) {
+export default function DateField({ value, onChange, ...rest }) {
   const date = parseTypedDate(value ?? "");
   const show = (chosen) => onChange(formatTypedDate(chosen));
   return (
@@ -12,10 +17,7 @@ export default function DateField({ value, onChange, onBlur, ...rest }) {
       keyboardType="numbers-and-punctuation"
       value={value}
       onChange={onChange}
-      onBlur={() => {
-        if (date) show(date);
-        onBlur?.();
-      }}
+      tidied={tidied}
       trailing={
         !rest.disabled && <DayChooser label="Pick from a calendar" date={date ?? undefined} onChoose={show} />
       }

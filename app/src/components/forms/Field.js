@@ -1,18 +1,16 @@
 import { memo, useCallback, useMemo } from "react";
-import { useController } from "react-hook-form";
 import { Platform } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
 import { fieldNamed } from "../../../../rules/fields/fieldTree";
 import { labelFor } from "../../../../rules/fields/fieldWords";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFieldState, useFormValue } from "../../hooks/useFormValue";
 import { fieldControls } from "./fieldControls";
 
 /** A field that is known to apply. `form.propsFor(name, description)` may add to its control's props. */
 export function AskedField({ form, name, isLast = false, ...rest }) {
   const description = fieldNamed(form.fields, name);
   const { Control, isLine, props } = fieldControls[description.kind];
-  const { field, fieldState } = useController({ control: form.control, name });
-  const { ref: registerControl, value, onChange, onBlur } = field;
+  const state = useFieldState(form, name);
 
   // With a keyboard Tab moves on and Enter submits. A phone has one key for both.
   const submits = isLast || Platform.OS === "web";
@@ -25,11 +23,8 @@ export function AskedField({ form, name, isLast = false, ...rest }) {
 
   const { shownFields } = form;
   const noteControl = useCallback(
-    (control) => {
-      registerControl(control);
-      shownFields.set(name, { control, isLine });
-    },
-    [registerControl, shownFields, name, isLine],
+    (control) => void shownFields.set(name, { control, isLine }),
+    [shownFields, name, isLine],
   );
   const added = useMemo(() => form.propsFor?.(name, description), [form, name, description]);
 
@@ -39,11 +34,8 @@ export function AskedField({ form, name, isLast = false, ...rest }) {
       label={labelFor(description, form.context)}
       hint={form.context?.forClient ? undefined : description.hint}
       required={Boolean(description.required)}
-      error={fieldState.error?.message}
-      value={value}
-      onChange={onChange}
-      onBlur={onBlur}
       disabled={form.readOnly}
+      {...state}
       {...lineProps}
       {...props?.(description, form.context)}
       {...added}

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { isAsked } from "../../../../rules/fields/checkFields";
 import { labelFor } from "../../../../rules/fields/fieldWords";
 import { colors, sizes } from "../../constants/theme";
-import { fieldsWithin, useFormValue } from "../../hooks/useFieldForm";
+import { fieldsWithin, useFormValue } from "../../hooks/useFormValue";
 import { Box } from "../common/primitives";
 import TopFirst from "../common/TopFirst";
 import Words from "../common/Words";

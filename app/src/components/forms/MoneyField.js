@@ -4,28 +4,19 @@ import { colors } from "../../constants/theme";
 import Words from "../common/Words";
 import TextField from "./TextField";
 
+function tidied(typed) {
+  const cents = parseMoney(typed);
+  return Number.isSafeInteger(cents) && formatTypedMoney(cents);
+}
+
 /** Dollars, typed in any usual way. Leaving the field shows how they were read. */
-export default function MoneyField({ value, onChange, onBlur, ...rest }) {
-  function tidy() {
-    const cents = parseMoney(value ?? "");
-    if (Number.isSafeInteger(cents)) onChange(formatTypedMoney(cents));
-    onBlur?.();
-  }
+export default function MoneyField(props) {
   const sign = (
     <Words aria-hidden color={colors.muted} style={styles.sign}>
       $
     </Words>
   );
-  return (
-    <TextField
-      value={value}
-      onChange={onChange}
-      onBlur={tidy}
-      leading={sign}
-      style={styles.input}
-      {...rest}
-    />
-  );
+  return <TextField tidied={tidied} leading={sign} style={styles.input} {...props} />;
 }
 
 const styles = StyleSheet.create({

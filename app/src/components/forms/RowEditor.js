@@ -4,7 +4,7 @@ import { checkFields } from "../../../../rules/fields/checkFields";
 import { rowTitle } from "../../../../rules/fields/fieldWords";
 import { isEmpty, sameValue } from "../../../../rules/patches";
 import { colors, sizes } from "../../constants/theme";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useRoomForIcons } from "../../hooks/useRoomForIcons";
 import { confirmAction } from "../../services/questions";
 import ActionButton from "../common/ActionButton";

@@ -1,9 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { withoutNulls } from "../../../../rules/fields/fieldTree";
 import { colors } from "../../constants/theme";
+import { useFormReading } from "../../hooks/useFormValue";
 import { toTyped } from "../../utils/typedValues";
 import { Box } from "../common/primitives";
 import TextLink from "../common/TextLink";
@@ -13,11 +13,7 @@ import RowEditor from "./RowEditor";
 
 /** The rows of a `rows` field, and the way to add one. `RowFields` draws the fields of a row that is open. */
 export default function RowsField({ form, name, field, RowFields }) {
-  const ids = useWatch({
-    control: form.control,
-    name,
-    compute: (rows) => Object.keys(withoutNulls(rows ?? {})),
-  });
+  const ids = useFormReading(form, name, () => Object.keys(withoutNulls(form.getValues(name) ?? {})));
   const [addedId, setAddedId] = useState();
 
   function add() {

@@ -15,9 +15,9 @@ export default function TextBox({
   ...rest
 }) {
   const [isFocused, setFocused] = useState(false);
-  const noting = (focused, listener) => () => {
+  const noting = (focused, listener) => (event) => {
     setFocused(focused);
-    listener?.();
+    listener?.(event);
   };
   return (
     <Box

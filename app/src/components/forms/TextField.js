@@ -1,6 +1,7 @@
 import FieldFrame from "./FieldFrame";
 import TextBox from "./TextBox";
 
+/** On leaving the field, `tidied(text)` may give a better spelling of what is typed. */
 export default function TextField({
   label,
   required,
@@ -8,12 +9,21 @@ export default function TextField({
   hint,
   value,
   onChange,
+  onBlur,
+  tidied,
   frameStyle,
   badge,
   disabled,
   children,
   ...rest
 }) {
+  function leave(event) {
+    // In a browser `value` can be a key behind.
+    const typed = event?.nativeEvent.text ?? value ?? "";
+    const tidy = tidied?.(typed);
+    if (tidy && tidy !== typed) onChange(tidy);
+    onBlur?.();
+  }
   return (
     <FieldFrame label={label} required={required} error={error} hint={hint} badge={badge} style={frameStyle}>
       <TextBox
@@ -23,6 +33,7 @@ export default function TextField({
         readOnly={disabled}
         value={value ?? ""}
         onChangeText={onChange}
+        onBlur={leave}
         {...rest}
       />
       {children}

@@ -1,6 +1,6 @@
 import { formatMoney } from "../../../../rules/money";
 import { monthlyPay } from "../../../../rules/workflow/totals";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import Notice from "../common/Notice";
 
 const grossEachMonth = ({ payPeriod, grossCents }) =>

@@ -2,7 +2,7 @@ import { documentTypeLabels } from "../../../../rules/documents/documentKind";
 import { offsetInWords } from "../../../../rules/tasks/dueDates";
 import { processKind, taskOfRow } from "../../../../rules/tasks/processKind";
 import { colors } from "../../constants/theme";
-import { useFormValue } from "../../hooks/useFieldForm";
+import { useFormValue } from "../../hooks/useFormValue";
 import { useProcessForm } from "../../hooks/useProcessForm";
 import { useSteady } from "../../hooks/useSteady";
 import { useIsOnline } from "../../hooks/useSynced";

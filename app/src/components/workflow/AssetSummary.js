@@ -1,6 +1,6 @@
 import { countOf } from "../../../../rules/text";
 import { assetTotals } from "../../../../rules/workflow/totals";
-import { useSoundValues } from "../../hooks/useSoundValues";
+import { useSoundValues } from "../../hooks/useFormValue";
 import Figures from "./Figures";
 import TotalPanel from "./TotalPanel";
 

@@ -6,7 +6,7 @@ import {
   paidFromWages,
   securedPayments,
 } from "../../../../rules/workflow/totals";
-import { useSoundValues } from "../../hooks/useSoundValues";
+import { useSoundValues } from "../../hooks/useFormValue";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
 import RowPanel from "../common/RowPanel";

@@ -1,5 +1,5 @@
 import { incomeTotals } from "../../../../rules/workflow/totals";
-import { useSoundValues } from "../../hooks/useSoundValues";
+import { useSoundValues } from "../../hooks/useFormValue";
 import Figures from "./Figures";
 import TotalPanel from "./TotalPanel";
 

@@ -25,8 +25,10 @@ export function journalledStorage(scope, plain) {
   const journal = journalOf(scope);
   let journalled = new Map();
   let lastWrite = null;
+  const gathered = [];
+  let committed;
 
-  async function commit(pairs) {
+  async function commitTogether(pairs) {
     // Only the outbox is written under the lock, and only its writes make other tabs read again.
     const write = pairs.some(([key]) => inOutbox(key)) && crypto.randomUUID();
     await journal("readwrite", (store) => {
@@ -36,6 +38,13 @@ export function journalledStorage(scope, plain) {
     });
     for (const [key, value] of pairs) journalled.set(key, value);
     if (write) lastWrite = write;
+  }
+
+  /** Writes that are made side by side, as for a batch, share one transaction. */
+  function commit(pairs) {
+    if (!gathered.length) committed = Promise.resolve().then(() => commitTogether(gathered.splice(0)));
+    gathered.push(...pairs);
+    return committed;
   }
 
   /** The last key typed before a page closes may reach localStorage only. */

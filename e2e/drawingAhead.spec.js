@@ -1,5 +1,5 @@
 import { aCase } from "../server/test/testServer.js";
-import { button, checkbox, heading, shown, tab, textbox } from "./support/actions.js";
+import { button, checkbox, heading, shown, spareFrame, tab, textbox } from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 import { stepCircle } from "./support/workflowActions.js";
 
@@ -96,4 +96,42 @@ test("a tap straight after a press that slid off opens its own screen", async ({
   await pressAndSlideOff(button(page, /^Change password/));
   await button(page, /^Edit profile/).click();
   await expect(textbox(page, "Your name")).toBeVisible();
+});
+
+test("a form in the spare frame opens once for two taps, and keeps its typing from the Back button", async ({
+  firm,
+  sampleCase,
+  openApp,
+}) => {
+  const page = await openApp(firm.staff, sampleCase.path);
+  await expect(page.getByText("No credit report yet")).toBeAttached();
+  await pressAndSlideOff(button(page, "History"));
+  await button(page, "Edit").hover();
+  await page.mouse.down();
+  await button(page, "Edit").evaluate((edit) => [1, 2].forEach(() => edit.click()));
+  await page.mouse.up();
+  await expect(page).toHaveURL(`${sampleCase.path}/edit`);
+
+  await textbox(page, "Trustee").fill("P. Hargrove");
+  await page.evaluate(() => history.back());
+  await button(page, "Keep editing").click();
+  await expect(textbox(page, "Trustee")).toHaveValue("P. Hargrove");
+  await button(page, "Close").click();
+  await button(page, "Discard").click();
+  await expect(page).toHaveURL(sampleCase.path);
+
+  await button(page, "Edit").click();
+  await expect(textbox(page, "Trustee")).toHaveValue("");
+});
+
+test("a link to a case's tab leads there, however long the case takes to load", async ({ firm, openApp }) => {
+  const page = await openApp(firm.staff, "/account");
+  const { id } = await firm.admin.post("/cases", aCase());
+  await page.route("**/api/cases**", async (route) => {
+    await spareFrame(page).waitFor({ state: "attached" });
+    await route.continue();
+  });
+  await page.goto(`/cases/${id}/workflow/debts`);
+  await expect(shown(page, "No creditors yet")).toBeVisible();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });

@@ -1,4 +1,4 @@
-import { button, heading, shown, tab, textbox } from "./support/actions.js";
+import { button, heading, shown, spareFrame, tab, textbox } from "./support/actions.js";
 import { DESKTOP, expect, PHONE, test } from "./support/fixtures.js";
 import { stepCircle } from "./support/workflowActions.js";
 
@@ -42,6 +42,7 @@ for (const viewport of [PHONE, DESKTOP]) {
       expect(page.url()).not.toMatch(address);
       await page.clock.resume();
       await expect(page).toHaveURL(address);
+      if (!page.url().endsWith("/edit")) await expect(spareFrame(page)).toBeAttached();
       expect((await pictureOf(page)) === first, `the picture of ${address} stays`).toBe(true);
     }
   });

@@ -127,3 +127,31 @@ test("the browser's Back button asks before typing is dropped", async ({ firm, s
   await page.goBack();
   await expect(heading(page, "Cases")).toBeVisible();
 });
+
+test("keys that come faster than the screen redraws are all kept, tidied and saved", async ({
+  firm,
+  sampleCase,
+  openApp,
+}) => {
+  const page = await openApp(firm.staff, `${sampleCase.path}/debts/new`);
+  const typeAndLeaveAtOnce = (label, text) =>
+    textbox(page, label).evaluate((input, keys) => {
+      input.focus();
+      for (const key of keys) document.execCommand("insertText", false, key);
+      input.blur();
+    }, text);
+
+  await textbox(page, "Amount").pressSequentially("12");
+  await typeAndLeaveAtOnce("Amount", "345.6");
+  await expect(textbox(page, "Amount")).toHaveValue("12,345.60");
+
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Emulation.setCPUThrottlingRate", { rate: 6 });
+  await textbox(page, "Creditor name").fill("Services");
+  await page.keyboard.press("Home");
+  await page.keyboard.type("Summit Card and Loan ");
+  await page.keyboard.press("Enter");
+  await expect
+    .poll(async () => (await firm.staff.get("/debts")).items)
+    .toMatchObject([{ creditorName: "Summit Card and Loan Services", amountCents: 1234560 }]);
+});

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { navigationRef } from "../src/navigation/moves";
+import { navigationRef } from "../src/navigation/stack";
 import { emptyFirm, openApp, press, setReachable } from "./phone";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

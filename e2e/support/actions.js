@@ -25,3 +25,5 @@ export async function goOffline(page) {
 }
 
 export const goOnline = (page) => page.context().setOffline(false);
+
+export const spareFrame = (page) => page.locator('[style="display: none;"]:has(.screen)');

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
-import { openCase } from "../navigation/caseMoves";
+import { openCase } from "../navigation/moves";
 
 /** Leaves a screen. One that was opened by its address goes up to its case, which is not behind it. */
 export function useGoBack() {

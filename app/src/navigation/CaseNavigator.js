@@ -6,8 +6,6 @@ import { OpenCaseContext } from "../hooks/useOpenCase";
 import { useWorkspace } from "../hooks/useSession";
 import { useRecord } from "../hooks/useSynced";
 import { afterPaint } from "../services/afterPaint";
-import { useStore } from "../utils/store";
-import { pressedCase } from "./caseMoves";
 import { caseTabs } from "./caseTabs";
 import TabSet from "./TabSet";
 
@@ -39,11 +37,9 @@ export default function CaseNavigator({ route }) {
     if (caseId && wasShown) afterPaint().then(() => recentCases.open(caseId));
   }, [recentCases, caseId, wasShown]);
 
-  const pressedId = useStore(pressedCase)?.caseId;
-  const drawnId = caseId ?? pressedId;
   return (
-    <CaseGate caseId={drawnId}>
-      <CaseIdContext value={drawnId}>
+    <CaseGate caseId={caseId}>
+      <CaseIdContext value={caseId}>
         <TabSet tabs={caseTabs} around={withCase} />
       </CaseIdContext>
     </CaseGate>

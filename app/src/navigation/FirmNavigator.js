@@ -1,16 +1,16 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { Fragment } from "react";
+import { useImperativeHandle } from "react";
 import { Platform } from "react-native";
-import CaseGate from "../components/cases/CaseGate";
 import BackgroundWork from "../components/sync/BackgroundWork";
 import ConflictWatcher from "../components/sync/ConflictWatcher";
 import { firmLinking, placeOf } from "./addresses";
-import { SpareCase } from "./caseMoves";
 import MainNavigator from "./MainNavigator";
-import { navigationRef } from "./moves";
 import { containerLook, stackLook } from "./navigationLook";
 import ScreenFrame, { aroundFrames } from "./ScreenFrame";
+import { EMPTY_SCREEN, KeepingSpare } from "./spareFrame";
+import { navigationRef, stackRef } from "./stack";
+import StackScreen from "./StackScreen";
 import { stackScreens } from "./stackScreens";
 import WideFrame, { InItsPane } from "./WideFrame";
 
@@ -18,55 +18,36 @@ const Stack = createStackNavigator();
 // Detaching in a browser would throw away a covered screen's layout, which Cover keeps.
 const screenOptions = { ...stackLook, detachPreviousScreen: Platform.OS !== "web" };
 
-function aroundStack({ state, children }) {
+function AroundStack({ state, navigation, children }) {
+  useImperativeHandle(stackRef, () => navigation, [navigation]);
   const route = state.routes[state.index];
   return (
     <WideFrame route={route}>
       {aroundFrames({ state, children })}
       <ConflictWatcher {...placeOf(route)} />
-      <SpareCase state={state} />
+      <KeepingSpare state={state} />
     </WideFrame>
   );
 }
 
-// A route is used again with other parameters, but a form must never pass from one record to another.
-const afresh = ({ route: { name, params }, children }) => (
-  <Fragment key={/^(New|Edit)/.test(name) && JSON.stringify(params)}>{children}</Fragment>
-);
+const aroundStack = (stack) => <AroundStack {...stack} />;
 
-const framed = ({ route }, content) => (
+const aroundMain = ({ route, children }) => (
   <ScreenFrame route={route}>
-    <InItsPane route={route}>{content}</InItsPane>
+    <InItsPane route={route}>{children}</InItsPane>
   </ScreenFrame>
 );
-
-const onItsOwn = (screen) => framed(screen, afresh(screen));
-
-function inItsCase(screen) {
-  const { caseId } = screen.route.params;
-  return framed(
-    screen,
-    <CaseGate key={caseId} caseId={caseId} holdsForm>
-      {afresh(screen)}
-    </CaseGate>,
-  );
-}
 
 /** Everything that a member of a firm sees. */
 export default function FirmNavigator() {
   return (
     <NavigationContainer ref={navigationRef} linking={firmLinking} {...containerLook}>
       <Stack.Navigator screenOptions={screenOptions} layout={aroundStack}>
-        <Stack.Screen name="Main" component={MainNavigator} layout={onItsOwn} />
-        {stackScreens.map(({ name, title, path, component }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ title }}
-            layout={path.startsWith("cases/:caseId/") ? inItsCase : onItsOwn}
-          />
+        <Stack.Screen name="Main" component={MainNavigator} layout={aroundMain} />
+        {stackScreens.map(({ name, title }) => (
+          <Stack.Screen key={name} name={name} component={StackScreen} options={{ title }} />
         ))}
+        <Stack.Screen name={EMPTY_SCREEN} component={StackScreen} />
       </Stack.Navigator>
       <BackgroundWork />
     </NavigationContainer>

@@ -1,6 +1,5 @@
-import { createContext, use, useSyncExternalStore } from "react";
+import { createContext, use } from "react";
 import Coverable from "../components/common/Coverable";
-import { pressedCase } from "./caseMoves";
 import { shownKey, useComing, useDrawnRoute } from "./showFirst";
 
 const CurrentKeyContext = createContext();
@@ -11,13 +10,12 @@ export const aroundFrames = ({ state, children }) => (
 );
 
 /** Covers a screen while its navigator shows another. */
-export default function ScreenFrame({ route: { key: routeKey, isSpare }, children }) {
+export default function ScreenFrame({ route: { key: routeKey }, subject, children }) {
   const currentKey = use(CurrentKeyContext);
   const isCovered = useComing((move) => shownKey(currentKey, move) !== routeKey);
   useDrawnRoute(routeKey);
-  const pressed = useSyncExternalStore(pressedCase.listen, () => isSpare && pressedCase.get());
   return (
-    <Coverable isCovered={isCovered} subject={pressed}>
+    <Coverable isCovered={isCovered} subject={subject}>
       {children}
     </Coverable>
   );

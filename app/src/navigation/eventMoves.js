@@ -1,5 +1,6 @@
 import { StackActions } from "@react-navigation/native";
-import { leadingTo, navigationRef } from "./moves";
+import { leadingTo } from "./moves";
+import { navigationRef } from "./stack";
 
 /** For a tapped reminder, which can come while any screen is open. */
 export function openEvent(recordId) {

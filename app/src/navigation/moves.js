@@ -1,10 +1,9 @@
-import { CommonActions, createNavigationContainerRef, StackActions } from "@react-navigation/native";
-import { sameValue } from "../../../rules/patches";
-import { showFirst } from "./showFirst";
+import { CommonActions, StackActions } from "@react-navigation/native";
+import { inTurn, showFirst } from "./showFirst";
+import { drawInSpare, drawnInSpare, putOnStack } from "./spareFrame";
+import { navigationRef, stackRoutes } from "./stack";
 
 // Moves that can be made from anywhere, also from the rail and the case list that stand beside the screens.
-
-export const navigationRef = createNavigationContainerRef();
 
 /** Moves the tab navigator that has this `state` to another of its tabs. */
 export function switchTab({ key, routes, index }, name) {
@@ -17,72 +16,54 @@ export function switchTab({ key, routes, index }, name) {
 }
 
 export function showTab(screen) {
-  const [main, ...above] = navigationRef.getRootState().routes;
+  const [main, ...above] = stackRoutes();
   if (above.length) navigationRef.dispatch(StackActions.popTo("Main", { screen }));
   else switchTab(main.state, screen);
 }
 
-export function changeStack(changesTo) {
-  const state = navigationRef.getRootState();
-  navigationRef.dispatch({ ...CommonActions.reset({ ...state, ...changesTo(state) }), target: state.key });
-}
-
-const preloadNothing = () => changeStack(() => ({ preloadedRoutes: [] }));
-
-function dropDrawnAhead() {
-  const [drawn] = navigationRef.isReady() ? navigationRef.getRootState().preloadedRoutes : [];
-  if (drawn && !drawn.isSpare) preloadNothing();
-}
-
-function open(name, params) {
-  const { routes, preloadedRoutes } = navigationRef.getRootState();
-  const drawn = preloadedRoutes.find((route) => route.name === name && sameValue(route.params, params));
-  return showFirst(routes.at(-1), drawn, () => navigationRef.navigate(name, params));
+function open(name, params, show) {
+  const drawn = drawnInSpare(name, params);
+  if (drawn) show(stackRoutes().at(-1), drawn, () => putOnStack(drawn));
+  else navigationRef.navigate(name, params);
 }
 
 /** The props of a Tappable that opens a screen over the present one. */
-export const leadingTo = (name, params) => ({
-  onPress: () => open(name, params),
-  drawAhead() {
-    // One at a time: the stack hides only the last preloaded screen's frame.
-    preloadNothing();
-    navigationRef.dispatch(CommonActions.preload(name, params));
-    return dropDrawnAhead;
-  },
+export const leadingTo = (name, params, show = showFirst) => ({
+  onPress: () => inTurn(() => open(name, params, show)),
+  drawAhead: () => (stackRoutes().at(-1).name === name ? undefined : drawInSpare(name, params)),
 });
 
 /** Like leadingTo, for a form that focuses a field. Safari opens the keyboard only within the tap itself. */
-export const leadingToTyping = (name, params) => ({
-  ...leadingTo(name, params),
-  onPress: () => navigationRef.navigate(name, params),
+export const leadingToTyping = (name, params) => leadingTo(name, params, (_from, _to, move) => move());
+
+function openRoute(name, caseId) {
+  const route = stackRoutes()[1];
+  return route?.name === name && route.params?.caseId === caseId ? route : undefined;
+}
+
+const routeOverTabs = (name, params) => ({
+  name,
+  params,
+  key: openRoute(name, params?.caseId)?.key ?? `${name}-${params?.caseId}`,
 });
 
 /** Opens a route directly over the main tabs, in place of whatever is there. */
-export function openOverTabs(route, onOpened) {
-  const { routes } = navigationRef.getRootState();
+function openOverTabs(route) {
   // A form in the way may refuse to be left.
-  const isFree = routes.every(({ name }) => name === "Main" || name === "Case");
-  return showFirst(routes.at(-1), isFree ? route : undefined, () => {
-    changeStack(({ routes: [main] }) => ({ index: 1, routes: [main, route], preloadedRoutes: [] }));
-    onOpened?.();
-  });
+  const isFree = stackRoutes().every(({ name }) => name === "Main" || name === "Case");
+  showFirst(stackRoutes().at(-1), isFree ? route : undefined, () => putOnStack(route, ([main]) => [main]));
 }
 
-/** Like leadingTo, for openOverTabs. */
-export function leadingOverTabs(name, params) {
-  const isOpen = (route) => route?.name === name && route.params?.caseId === params?.caseId;
-  const routeIn = ([, second]) => ({
-    name,
-    params,
-    key: isOpen(second) ? second.key : `${name}-${params?.caseId}`,
-  });
-  return {
-    onPress: () => openOverTabs(routeIn(navigationRef.getRootState().routes)),
-    drawAhead() {
-      changeStack(({ routes }) => ({ preloadedRoutes: isOpen(routes[1]) ? [] : [routeIn(routes)] }));
-      return dropDrawnAhead;
-    },
-  };
-}
+/** Like leadingTo, for openOverTabs. A screen that was not drawn ahead may be open already, and gets `anew`. */
+const leadingOverTabs = (name, params, anew = params) => ({
+  onPress: () => inTurn(() => openOverTabs(drawnInSpare(name, params) ?? routeOverTabs(name, anew))),
+  drawAhead: () => (openRoute(name, params?.caseId) ? undefined : drawInSpare(name, params)),
+});
 
 export const leadingToNewCase = leadingOverTabs("NewCase");
+
+export const leadingToCase = (caseId) => leadingOverTabs("Case", { caseId }, { caseId, screen: "Overview" });
+
+/** `screen` is one of the case's tabs. */
+export const openCase = (caseId, screen = "Overview") =>
+  openOverTabs(routeOverTabs("Case", { caseId, screen }));

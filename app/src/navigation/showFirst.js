@@ -19,6 +19,14 @@ export async function showFirst(from, to, move) {
   move();
 }
 
+export const isMoving = () => Boolean(coming.get());
+
+/** Runs `work` at once, or after a move that is shown but not made yet. */
+export async function inTurn(work) {
+  while (isMoving()) await afterPaint();
+  work();
+}
+
 export const useComing = (select) => useSyncExternalStore(coming.listen, () => select(coming.get() ?? {}));
 
 /** The key of the route to show in a navigator whose current one is `currentKey`. */

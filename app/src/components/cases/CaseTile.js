@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { caseTitle } from "../../../../rules/cases/caseTitle";
 import { colors } from "../../constants/theme";
 import { useRecord } from "../../hooks/useSynced";
-import { leadingToCase } from "../../navigation/caseMoves";
+import { leadingToCase } from "../../navigation/moves";
 import { caseReference } from "../../utils/caseWords";
 import Divider from "../common/Divider";
 import IconLine from "../common/IconLine";

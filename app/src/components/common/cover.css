@@ -29,8 +29,21 @@
   flex-direction: column;
 }
 
-.part.ahead {
+.part.ahead,
+.fills > .part {
   contain: strict;
+}
+
+/* Not a grid, which lays out its items twice. */
+.fills {
+  display: block;
+  position: relative;
+}
+
+.fills > .part {
+  position: absolute;
+  width: 100%;
+  height: 100%;
 }
 
 /* The stack gives a preloaded screen no layout, which is half of the work to be done ahead. */

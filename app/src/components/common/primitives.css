@@ -47,10 +47,13 @@
   background: none;
   cursor: pointer;
   touch-action: manipulation;
+  -webkit-tap-highlight-color: transparent;
 }
 
-:where(.press-target:active) {
-  opacity: 0.7;
+/* A tint, as fading a button lays out everything around it again. */
+:where(.press-target:active:not(:disabled)) {
+  background-image: linear-gradient(rgb(110 140 185 / 22%) 0 0);
+  border-radius: 8px;
 }
 
 :where(.press-target:disabled) {

@@ -90,7 +90,10 @@ export function drawPressTarget(props) {
     event.stopPropagation();
     onPress?.(event);
   }
-  const onPointerDown = drawAhead && (({ button }) => button === 0 && afterPress(drawAhead()));
+  function onPointerDown({ button }) {
+    const drop = button === 0 && drawAhead?.();
+    if (drop) afterPress(drop);
+  }
   // Safari focuses a button only if it has a tabIndex.
   const state = disabled
     ? { disabled: true, "aria-disabled": true }

@@ -5,7 +5,7 @@ import { useFormValue } from "../../hooks/useFormValue";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useOpenCase } from "../../hooks/useOpenCase";
 import { useWorkspace } from "../../hooks/useSession";
-import { openCase } from "../../navigation/caseMoves";
+import { openCase } from "../../navigation/moves";
 import ListRow from "../common/ListRow";
 import RowPanel from "../common/RowPanel";
 import DeleteRecordLink from "../forms/DeleteRecordLink";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { formatDate } from "../../../../rules/dates";
 import { colors, sizes } from "../../constants/theme";
-import { openCase } from "../../navigation/caseMoves";
+import { openCase } from "../../navigation/moves";
 import { whenInSentence } from "../../utils/when";
 import ActionButton from "../common/ActionButton";
 import IconTile from "../common/IconTile";

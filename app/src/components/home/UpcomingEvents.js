@@ -1,5 +1,5 @@
 import { colors } from "../../constants/theme";
-import { navigationRef } from "../../navigation/moves";
+import { navigationRef } from "../../navigation/stack";
 import Panel from "../common/Panel";
 import { Box } from "../common/primitives";
 import Section from "../common/Section";

@@ -46,7 +46,7 @@ export default function CalendarScreen() {
     >
       <RemindersBanner />
       <FilterTabs label="Calendar view" options={views} value={shown} onChange={show} />
-      <OneOf shown={shown} ahead={useOnceIdle(viewNames) ?? []}>
+      <OneOf fills shown={shown} ahead={useOnceIdle(viewNames) ?? []}>
         {(view) => (view === "upcoming" ? <UpcomingList /> : <MonthView day={day} onChoose={setDay} />)}
       </OneOf>
     </Page>

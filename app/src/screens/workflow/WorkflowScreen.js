@@ -32,7 +32,7 @@ function ShownStep() {
       scrolls={false}
       belowBar={<StepCircles workflow={workflow} current={step} onChoose={choose} drawAhead={drawAhead} />}
     >
-      <OneOf shown={step.name} ahead={ahead}>
+      <OneOf fills shown={step.name} ahead={ahead}>
         {(name) => (
           <Step
             ref={name === step.name ? page : undefined}

@@ -15,6 +15,7 @@ async function startDebt(page, typing) {
   await tab(page, "Workflow").click();
   await stepCircle(page, "Debts").click();
   await button(page, "Add creditor").click();
+  await expect(page).toHaveURL(/debts\/new$/);
   await expect(textbox(page, "Creditor name")).toBeFocused();
   await fillIn(page, typing);
 }

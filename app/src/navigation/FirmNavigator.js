@@ -15,8 +15,9 @@ import { stackScreens } from "./stackScreens";
 import WideFrame, { InItsPane } from "./WideFrame";
 
 const Stack = createStackNavigator();
-// Detaching in a browser would throw away a covered screen's layout, which Cover keeps.
-const screenOptions = { ...stackLook, detachPreviousScreen: Platform.OS !== "web" };
+const isNative = Platform.OS !== "web";
+// In a browser these would throw away a covered screen's layout, and take the focus from a form that is shown first.
+const screenOptions = { ...stackLook, detachPreviousScreen: isNative, keyboardHandlingEnabled: isNative };
 
 function AroundStack({ state, navigation, children }) {
   useImperativeHandle(stackRef, () => navigation, [navigation]);

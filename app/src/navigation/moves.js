@@ -21,20 +21,17 @@ export function showTab(screen) {
   else switchTab(main.state, screen);
 }
 
-function open(name, params, show) {
+function open(name, params) {
   const drawn = drawnInSpare(name, params);
-  if (drawn) show(stackRoutes().at(-1), drawn, () => putOnStack(drawn));
+  if (drawn) showFirst(stackRoutes().at(-1), drawn, () => putOnStack(drawn));
   else navigationRef.navigate(name, params);
 }
 
 /** The props of a Tappable that opens a screen over the present one. */
-export const leadingTo = (name, params, show = showFirst) => ({
-  onPress: () => inTurn(() => open(name, params, show)),
+export const leadingTo = (name, params) => ({
+  onPress: () => inTurn(() => open(name, params)),
   drawAhead: () => (stackRoutes().at(-1).name === name ? undefined : drawInSpare(name, params)),
 });
-
-/** Like leadingTo, for a form that focuses a field. Safari opens the keyboard only within the tap itself. */
-export const leadingToTyping = (name, params) => leadingTo(name, params, (_from, _to, move) => move());
 
 function openRoute(name, caseId) {
   const route = stackRoutes()[1];

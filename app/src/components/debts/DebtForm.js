@@ -1,11 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
-import { memo, useEffect, useRef } from "react";
+import { memo, useRef } from "react";
 import { debtParts } from "../../../../rules/debts/debtFields";
 import { debtKind } from "../../../../rules/debts/debtKind";
 import { formatMoney } from "../../../../rules/money";
 import { assetTitle } from "../../../../rules/workflow/assetFields";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useRecordForm } from "../../hooks/useRecordForm";
+import { useWhenShown } from "../../hooks/useWhenShown";
 import { useWorkflow } from "../../hooks/useWorkflow";
 import { dotted } from "../../utils/when";
 import DeleteRecordLink from "../forms/DeleteRecordLink";
@@ -29,15 +29,6 @@ const DebtFields = memo(function DebtFields({ form, workflow }) {
   return <FieldParts form={{ ...form, propsFor: (name) => controlProps[name] }} parts={debtParts} />;
 });
 
-/** Not autoFocus, which a form that is drawn ahead would miss. */
-function FocusOnName({ form: { shownFields } }) {
-  const isShown = useIsFocused();
-  useEffect(() => {
-    if (isShown) shownFields.get("creditorName").control.focus();
-  }, [isShown, shownFields]);
-  return null;
-}
-
 /** Edits a `debt`, or makes a new one. With `onAnother` it also offers to save and stay for the next. */
 export default function DebtForm({ debt, title, onAnother }) {
   const workflow = useWorkflow();
@@ -49,6 +40,7 @@ export default function DebtForm({ debt, title, onAnother }) {
     defaults: { caseId: workflow.caseRecord.id },
     onSaved: () => (wantsAnother.current ? onAnother() : goBack()),
   });
+  useWhenShown(() => debt || form.shownFields.get("creditorName").control?.focus());
 
   async function saveAndStay() {
     if (wantsAnother.current) return;
@@ -66,7 +58,6 @@ export default function DebtForm({ debt, title, onAnother }) {
       otherAction={onAnother && { label: "Save, add another", onPress: saveAndStay }}
     >
       <DebtFields form={form} workflow={workflow} />
-      {!debt && <FocusOnName form={form} />}
       {debt && !form.readOnly && <DeleteRecordLink form={form} kind={debtKind} onDeleted={goBack} />}
     </FormPage>
   );

@@ -7,7 +7,7 @@ import { stepNamed } from "../../../../rules/workflow/steps";
 import { sizes } from "../../constants/theme";
 import { useRowsInView } from "../../hooks/useLayout";
 import { useWorkspace } from "../../hooks/useSession";
-import { leadingToTyping } from "../../navigation/moves";
+import { leadingTo } from "../../navigation/moves";
 import EmptyState from "../common/EmptyState";
 import { Box } from "../common/primitives";
 import SearchBox from "../common/SearchBox";
@@ -33,7 +33,7 @@ export default memo(function DebtList({ workflow }) {
   const rowsInView = useRowsInView({ rowHeight: 66, otherHeight: 500 });
   const add = !readOnly && {
     label: "Add creditor",
-    ...leadingToTyping("NewDebt", { caseId: workflow.caseRecord.id }),
+    ...leadingTo("NewDebt", { caseId: workflow.caseRecord.id }),
   };
 
   if (!ordered.length) {

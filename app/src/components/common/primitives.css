@@ -52,7 +52,7 @@
 
 /* A tint, as fading a button lays out everything around it again. */
 :where(.press-target:active:not(:disabled)) {
-  background-image: linear-gradient(rgb(110 140 185 / 22%) 0 0);
+  background-image: linear-gradient(rgb(0 25 60 / 15%) 0 0);
   border-radius: 8px;
 }
 

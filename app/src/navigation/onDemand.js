@@ -1,6 +1,7 @@
-import { lazy, Suspense, useDeferredValue } from "react";
+import { useEffect, useState } from "react";
 import Page from "../components/common/Page";
 import Skeleton from "../components/common/Skeleton";
+import { createStore, useStore } from "../utils/store";
 
 const whileLoading = (
   <Page>
@@ -8,16 +9,16 @@ const whileLoading = (
   </Page>
 );
 
-/** A screen whose code is loaded when it is first drawn. */
+/** A screen whose code is loaded when it is first drawn. Under Suspense it would wait for all that is drawn ahead. */
 export function onDemand(load) {
-  let isLoaded = false;
-  const Screen = lazy(() => load().finally(() => (isLoaded = true)));
-  // The first skeleton is not the fallback, which React would keep up for 300 ms however soon the code came.
+  const code = createStore();
   return function OnDemand(props) {
-    return (
-      <Suspense fallback={whileLoading}>
-        {useDeferredValue(true, isLoaded) ? <Screen {...props} /> : whileLoading}
-      </Suspense>
-    );
+    const Screen = useStore(code)?.default;
+    const [failure, setFailure] = useState();
+    useEffect(() => {
+      if (!code.get()) load().then(code.set, setFailure);
+    }, []);
+    if (failure) throw failure;
+    return Screen ? <Screen {...props} /> : whileLoading;
   };
 }

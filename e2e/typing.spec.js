@@ -155,3 +155,20 @@ test("keys that come faster than the screen redraws are all kept, tidied and sav
     .poll(async () => (await firm.staff.get("/debts")).items)
     .toMatchObject([{ creditorName: "Summit Card and Loan Services", amountCents: 1234560 }]);
 });
+
+test("a new row is kept when Done comes before its typing is drawn", async ({
+  firm,
+  sampleCase,
+  openApp,
+}) => {
+  const page = await openApp(firm.staff, `${sampleCase.path}/workflow/income`);
+  await button(page, "Add job").click();
+  await textbox(page, "Employer").focus();
+  await button(page, "Done").evaluate(async (done) => {
+    document.execCommand("insertText", false, "Calumet Freight");
+    await done.focus();
+    done.click();
+  });
+  await expect(shown(page, "Saved")).toBeVisible();
+  await expect(button(page, /^Calumet Freight/)).toBeVisible();
+});

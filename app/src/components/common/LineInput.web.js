@@ -14,7 +14,7 @@ for (const type of ["keydown", "keypress", "textInput", "keyup"])
  * A line that the browser edits and paints by itself. Its owner hears of each key at once and redraws afterwards.
  * As on a phone, `value` goes into the box only when that drawing has caught up with the last key.
  */
-export default function LineInput({ ref, value, onChangeText, ...rest }) {
+export default function LineInput({ ref, value, onChangeText, onBlur, ...rest }) {
   const input = useRef();
   const keysTyped = useRef(0);
   const [keysDrawn, setKeysDrawn] = useState(0);
@@ -24,15 +24,26 @@ export default function LineInput({ ref, value, onChangeText, ...rest }) {
     if (keysDrawn === keysTyped.current && input.current.value !== value) input.current.value = value;
   });
 
-  const onKey = (text) =>
-    startTransition(() => {
-      setKeysDrawn(++keysTyped.current);
-      onChangeText(text);
-    });
+  function tell(text) {
+    setKeysDrawn(++keysTyped.current);
+    onChangeText(text);
+  }
+
+  function leave(event) {
+    // Whatever is pressed next must have been drawn from all of the typing.
+    if (keysDrawn !== keysTyped.current) tell(input.current.value);
+    onBlur(event);
+  }
 
   return (
     <div className="line">
-      <TextInput ref={input} defaultValue={firstValue} onChangeText={onKey} {...rest} />
+      <TextInput
+        ref={input}
+        defaultValue={firstValue}
+        onChangeText={(text) => startTransition(() => tell(text))}
+        onBlur={leave}
+        {...rest}
+      />
     </div>
   );
 }
